@@ -1,0 +1,21 @@
+/** Every error the API can return: its stable `code`, HTTP status and RFC 9457 title. */
+export const PROBLEMS = {
+  malformed_request: { status: 400, title: 'The request could not be parsed' },
+  code_invalid: { status: 401, title: 'The sign-in code is wrong or has expired' },
+  unauthenticated: { status: 401, title: 'A valid session token is required' },
+  not_found: { status: 404, title: 'The resource does not exist' },
+  event_full: { status: 409, title: 'The event has too few places left' },
+  event_cancelled: { status: 409, title: 'The event is cancelled' },
+  booking_closed: { status: 409, title: 'The booking cutoff has passed' },
+  cancellation_closed: { status: 409, title: 'The cancellation cutoff has passed' },
+  waiting_list_closed: { status: 409, title: 'The waiting list is closed' },
+  already_booked: { status: 409, title: 'The guest already has a live booking for the event' },
+  booking_inactive: { status: 409, title: 'The booking is cancelled or has lapsed' },
+  payload_too_large: { status: 413, title: 'The request body exceeds the limit' },
+  invalid_input: { status: 422, title: 'The request has invalid fields' },
+  party_too_large: { status: 422, title: 'partySize exceeds maxPartySize' },
+  idempotency_key_reused: { status: 422, title: 'Idempotency-Key was used with another request' },
+  rate_limited: { status: 429, title: 'Too many requests' },
+  internal_error: { status: 500, title: 'The service failed' },
+  service_unavailable: { status: 503, title: 'The database is unavailable' },
+};

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+import { createTextSchema } from './fields.schema.js';
+import { HANDICAP_INDEX_RANGE } from './limits.js';
+
+const HANDICAP_MESSAGE = 'Enter a handicap index from +10.0 to 54.0';
+
+export const profileSchema = z.object({
+  name: createTextSchema(80),
+  phone: createTextSchema(30)
+    .regex(/^(\+?[\d\s().-]{5,})?$/, 'Enter a phone number like 01632 960123')
+    .nullable(),
+  handicapIndex: z
+    .number(HANDICAP_MESSAGE)
+    .min(HANDICAP_INDEX_RANGE.min, HANDICAP_MESSAGE)
+    .max(HANDICAP_INDEX_RANGE.max, HANDICAP_MESSAGE)
+    .nullable(),
+  notifyEvents: z.boolean(),
+  pushToken: createTextSchema(500).nullable(),
+});

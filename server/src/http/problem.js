@@ -1,0 +1,46 @@
+import { LIMITS } from '../../../common/limits.js';
+import { PROBLEMS } from '../../../common/problems.js';
+import { isDatabaseUnavailable } from '../db/database.js';
+
+/** An expected refusal. `code` is a key of PROBLEMS; `extensions` join the response body. */
+export class Problem extends Error {
+  constructor(code, detail = PROBLEMS[code].title, extensions = {}) {
+    super(detail);
+    this.code = code;
+    this.status = PROBLEMS[code].status;
+    this.extensions = extensions;
+  }
+}
+
+export function toProblem(error) {
+  if (error instanceof Problem) return error;
+  if (error.type === 'entity.too.large') {
+    const limitKilobytes = (error.limit ?? LIMITS.jsonBodyBytes) / 1024;
+    return new Problem('payload_too_large', `The request body exceeds ${limitKilobytes} KB`);
+  }
+  // Express and its body parser mark malformed URLs and JSON with a 4xx status.
+  if (error.status >= 400 && error.status < 500) {
+    return new Problem('malformed_request', error.message);
+  }
+  return new Problem(isDatabaseUnavailable(error) ? 'service_unavailable' : 'internal_error');
+}
+
+export function createProblemHandler({ logger }) {
+  return function sendProblem(error, request, response, next) {
+    if (response.headersSent) return next(error);
+    const { code, status, message, extensions } = toProblem(error);
+    if (code === 'internal_error') logger.error({ err: error }, 'request failed');
+    if (extensions.retryAfterSeconds) response.set('Retry-After', extensions.retryAfterSeconds);
+    response
+      .status(status)
+      .type('application/problem+json')
+      .json({
+        type: `urn:marram:problem:${code}`,
+        title: PROBLEMS[code].title,
+        status,
+        code,
+        detail: message,
+        ...extensions,
+      });
+  };
+}
