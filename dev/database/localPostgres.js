@@ -1,15 +1,13 @@
 import { existsSync } from 'node:fs';
 import { userInfo } from 'node:os';
 import pg from 'pg';
+import { SetupError } from '../setupError.js';
 
 // Where psql looks for the socket: Debian and Red Hat builds, then Homebrew and source builds.
 const SOCKET_DIRECTORIES = ['/var/run/postgresql', '/tmp'];
 const REFUSED_LOGIN_CODES = ['28000', '28P01'];
 const UNKNOWN_DATABASE_CODE = '3D000';
 const INSUFFICIENT_PRIVILEGE_CODE = '42501';
-
-/** An environment fault that the developer can fix; printed without a stack trace. */
-export class SetupError extends Error {}
 
 /** DATABASE_URL from the environment or .env, else the OS user on the local socket. */
 export function resolveDatabaseUrl() {

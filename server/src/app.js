@@ -3,6 +3,8 @@ import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
 import { LIMITS } from '../../common/limits.js';
+import { createConsoleRouter } from './console/console.routes.js';
+import { createContentRouter } from './content/content.routes.js';
 import { createProblemHandler, Problem } from './http/problem.js';
 import { createSnapshots } from './http/snapshots.js';
 
@@ -21,6 +23,9 @@ export function createApp({ db, changeListener, mailer, clock, settings, logger 
   app.set('trust proxy', settings.trustProxy);
   app.use(pinoHttp({ logger, serializers: LOG_SERIALIZERS, wrapSerializers: false }));
 
+  // The console has its own headers, body parsers and error pages, and allows no other origin.
+  app.use('/console', createConsoleRouter(dependencies));
+
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(cors({ exposedHeaders: ['Date', 'ETag', 'Retry-After'], maxAge: 7200 }));
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
@@ -29,6 +34,8 @@ export function createApp({ db, changeListener, mailer, clock, settings, logger 
     await db.query('SELECT 1');
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
+
+  app.use(createContentRouter(dependencies));
 
   app.use((request) => {
     throw new Problem('not_found', `No route matches ${request.method} ${request.path}`);

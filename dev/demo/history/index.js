@@ -1,0 +1,2 @@
+// TODO: implement.
+export const addDemoHistory = (_options, { storage }) => storage;

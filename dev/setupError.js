@@ -1,0 +1,2 @@
+/** An environment fault that the developer can fix; printed without a stack trace. */
+export class SetupError extends Error {}

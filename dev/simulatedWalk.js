@@ -1,0 +1,2 @@
+// TODO: implement.
+export const createSimulatedWalk = (_options, { location }) => location;

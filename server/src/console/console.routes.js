@@ -1,0 +1,4 @@
+import { Router } from 'express';
+
+// TODO: implement.
+export const createConsoleRouter = (_dependencies) => Router();

@@ -1,0 +1,4 @@
+import { Router } from 'express';
+
+// TODO: implement.
+export const createContentRouter = (_dependencies) => Router();

@@ -1,0 +1,5 @@
+export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** "1 place", "2 places". */
+export const formatCount = (count, singular, plural = `${singular}s`) =>
+  `${count} ${count === 1 ? singular : plural}`;

@@ -1,0 +1,4 @@
+// TODO: implement.
+const GuestProvider = ({ children }) => children;
+
+export default GuestProvider;

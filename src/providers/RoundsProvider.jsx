@@ -1,0 +1,4 @@
+// TODO: implement.
+const RoundsProvider = ({ children }) => children;
+
+export default RoundsProvider;

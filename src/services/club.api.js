@@ -1,0 +1,8 @@
+import { createContentApi } from './content.api.js';
+import { createRequestSender } from './http.api.js';
+
+/** The `clubService` capability, over HTTP. */
+export function createClubApi(options) {
+  const sendRequest = createRequestSender(options);
+  return { ...createContentApi(sendRequest, options.serviceUrl) };
+}

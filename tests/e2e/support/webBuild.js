@@ -1,0 +1,33 @@
+import { execFile } from 'node:child_process';
+import { once } from 'node:events';
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import express from 'express';
+import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_ROOT } from '../../../dev/expoCli.js';
+
+const BUILD_DIRECTORY = join(PROJECT_ROOT, 'dev/.expo/web-build');
+
+/** Exports the dev entry for the browser, minified as a release is. */
+export async function exportWebBuild() {
+  const args = [EXPO_CLI_PATH, 'export', '-p', 'web', '--output-dir', BUILD_DIRECTORY, 'dev'];
+  const env = { ...process.env, ...EXPO_ENVIRONMENT };
+  await promisify(execFile)(process.execPath, args, { cwd: PROJECT_ROOT, env });
+}
+
+export async function serveWebBuild(directory = BUILD_DIRECTORY) {
+  if (!existsSync(directory))
+    throw new Error(`${directory} is missing: run the tests with npm test.`);
+  const server = express()
+    .use(express.static(directory))
+    .use((request, response) => response.sendFile('index.html', { root: directory }))
+    .listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${server.address().port}`,
+    stop() {
+      server.close();
+      server.closeAllConnections();
+    },
+  };
+}
