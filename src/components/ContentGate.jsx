@@ -50,7 +50,7 @@ ContentGate.propTypes = {
   skeletonLayout: PropTypes.string,
   /** StateCard props when there is nothing to list; otherwise false. */
   emptyState: PropTypes.oneOfType([PropTypes.object, PropTypes.bool]),
-  children: PropTypes.func.isRequired,
+  children: PropTypes.func,
 };
 
 export default ContentGate;
