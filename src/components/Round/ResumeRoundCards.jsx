@@ -1,0 +1,4 @@
+// TODO: implement.
+const ResumeRoundCards = () => null;
+
+export default ResumeRoundCards;
