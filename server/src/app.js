@@ -5,6 +5,7 @@ import pinoHttp from 'pino-http';
 import { LIMITS } from '../../common/limits.js';
 import { createConsoleRouter } from './console/console.routes.js';
 import { createContentRouter } from './content/content.routes.js';
+import { createEventsRouter } from './events/events.routes.js';
 import { createProblemHandler, Problem } from './http/problem.js';
 import { createSnapshots } from './http/snapshots.js';
 
@@ -35,6 +36,7 @@ export function createApp({ db, changeListener, mailer, clock, settings, logger 
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
 
+  app.use(createEventsRouter(dependencies));
   app.use(createContentRouter(dependencies));
 
   app.use((request) => {

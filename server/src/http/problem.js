@@ -12,6 +12,10 @@ export class Problem extends Error {
   }
 }
 
+/** An `invalid_input` problem for one field, in the shape that parseInput throws. */
+export const createFieldProblem = (field, message) =>
+  new Problem('invalid_input', `${field}: ${message}`, { errors: [{ field, message }] });
+
 export function toProblem(error) {
   if (error instanceof Problem) return error;
   if (error.type === 'entity.too.large') {
