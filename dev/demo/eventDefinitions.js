@@ -1,0 +1,112 @@
+// Sorted by `day`. Days are offsets from today; a cutoff is [day, wall-clock time].
+export const EVENT_DEFINITIONS = [
+  {
+    id: 'open-stableford',
+    title: "Visitors' Open Stableford",
+    description:
+      'Eighteen holes from the yellow and red tees, playing for the Curlew Cup. Soup and sandwiches follow in the Spike Bar.\n\nYou will need a current handicap index. Please check in by 08:30.',
+    venue: '1st tee',
+    illustration: 'trophy',
+    priceText: '£60 per player',
+    schedule: { day: 1, start: '09:00', end: '15:30' },
+    cutoffs: { booking: [-1, '18:00'], cancel: [-2, '18:00'] },
+    places: { capacity: 48, placesLeft: 5, maxPartySize: 4 },
+  },
+  {
+    id: 'shore-walk',
+    title: 'Curlews and Coffee',
+    description:
+      'An easy two-mile walk along the saltings with the coastal ranger, looking for the birds that gave the club its name.\n\nWe lend the binoculars and bring the flasks. Wear boots that can get muddy.',
+    venue: 'Clubhouse porch',
+    illustration: 'curlew',
+    priceText: '£8 per person',
+    schedule: { day: 3, start: '09:30', end: '11:30' },
+    cutoffs: { booking: [2, '17:00'], cancel: [-1, '17:00'] },
+    places: { capacity: 16, placesLeft: 7, maxPartySize: 4 },
+  },
+  {
+    id: 'short-game-clinic',
+    title: 'Short Game Clinic',
+    description:
+      'Ninety minutes with head professional Fiona Kerr on the shots a links asks for: the bump and run, the long putt and the way out of a pot bunker.\n\nAll standards are welcome, and we can lend you clubs.',
+    venue: 'Practice ground',
+    illustration: 'bunker',
+    priceText: '£25 per person',
+    schedule: { day: 4, start: '10:30', end: '12:00' },
+    cutoffs: { booking: [3, '18:00'], cancel: [3, '10:30'] },
+    places: { capacity: 8, placesLeft: 2, maxPartySize: 4 },
+  },
+  {
+    id: 'whisky-tasting',
+    title: 'Coastal Whisky Tasting',
+    description:
+      'Five single malts from distilleries within sight of the sea, each with a cheese or something from the smokehouse.\n\nOver-18s only. Drivers can take their drams home in miniatures.',
+    venue: "The Captain's Library",
+    illustration: 'whisky',
+    priceText: '£35 per person',
+    schedule: { day: 6, start: '19:30', end: '21:30' },
+    cutoffs: { booking: [6, '12:00'], cancel: [5, '19:30'] },
+    places: { capacity: 18, placesLeft: 0, maxPartySize: 4 },
+  },
+  {
+    id: 'harbour-supper',
+    title: 'Harbour Supper',
+    description:
+      'Four courses from the day boats and the kitchen garden, served at the windows above the 18th green.\n\nThere is a vegetarian menu too. Tell us about any allergies in your note.',
+    venue: 'The Curlew Room',
+    illustration: 'harbour',
+    priceText: '£48 per person',
+    schedule: { day: 7, start: '19:00', end: '22:30' },
+    cutoffs: { booking: [6, '12:00'], cancel: [5, '19:00'] },
+    places: { capacity: 24, placesLeft: 6, maxPartySize: 4 },
+  },
+  {
+    id: 'playing-lesson',
+    title: 'Nine Holes with the Pro',
+    description:
+      'Play out to the lighthouse with Fiona Kerr and learn how she reads the wind, picks a line and keeps a big number off the card.\n\nThe price includes your green fee and a lift back from the Halfway Hut.',
+    venue: 'Pro Shop',
+    illustration: 'teeShot',
+    priceText: '£70 per player',
+    schedule: { day: 10, start: '10:00', end: '12:30' },
+    cutoffs: { booking: [9, '17:00'], cancel: [8, '10:00'] },
+    places: { capacity: 3, placesLeft: 1, maxPartySize: 2 },
+  },
+  {
+    id: 'kite-afternoon',
+    title: 'Kites on the Strand',
+    description:
+      'We are sorry to call this one off: the boardwalk to the beach is closed for repairs. We will post a new date as soon as it reopens.',
+    venue: 'Long Strand beach',
+    illustration: 'kites',
+    priceText: '£5 per person',
+    schedule: { day: 13, start: '13:00', end: '15:00' },
+    cutoffs: { booking: [12, '17:00'], cancel: [12, '17:00'] },
+    places: { capacity: 30, placesLeft: 30, maxPartySize: 6 },
+    status: 'cancelled',
+  },
+  {
+    id: 'family-putting',
+    title: 'Family Putting Day',
+    description:
+      'Eighteen holes over the humps and hollows of the putting green, with a medal for every child and hot chocolate to finish.\n\nPutters come in all sizes. Please book a place for each adult and child.',
+    venue: 'Putting green',
+    illustration: 'putting',
+    priceText: 'Free',
+    schedule: { day: 19, start: '13:30', end: '15:30' },
+    cutoffs: { booking: [19, '12:00'], cancel: [19, '12:00'] },
+    places: { capacity: 40, placesLeft: 28, maxPartySize: 6 },
+  },
+  {
+    id: 'ceilidh',
+    title: "Captain's Ceilidh",
+    description:
+      'The Saltwick Band play and a caller walks everyone through the steps, so no experience is needed.\n\nA hot supper is served at the interval. Flat shoes are wise.',
+    venue: 'Marquee on the lawn',
+    illustration: 'marquee',
+    priceText: '£22 per person',
+    schedule: { day: 27, start: '19:30', end: '23:30' },
+    cutoffs: { booking: [26, '18:00'], cancel: [24, '18:00'] },
+    places: { capacity: 80, placesLeft: 46, maxPartySize: 8 },
+  },
+];
