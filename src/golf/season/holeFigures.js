@@ -1,0 +1,91 @@
+import { HOLE_COUNT } from '../../../common/limits.js';
+import { sumBy, sumPar } from '../arithmetic.js';
+import { listHoleNumbers } from '../roundHoles.js';
+import { getMean, MINIMUM_ROUNDS } from './figures.js';
+
+const HOLE_NUMBERS = listHoleNumbers({ holeSet: 'all' });
+const PARS = [3, 4, 5];
+
+const isHoledOut = (hole) => hole.strokes !== null;
+
+/** The holes that satisfy `predicate`, and the number of cards that they come from. */
+function collectHoles(cards, predicate) {
+  const holesByCard = cards
+    .map((card) => card.holes.filter(predicate))
+    .filter((holes) => holes.length > 0);
+  return { holes: holesByCard.flat(), roundCount: holesByCard.length };
+}
+
+/** A pick-up has no stroke count, so it is left out. */
+function getStrokeAverage(cards, predicate) {
+  const { holes, roundCount } = collectHoles(cards, (hole) => isHoledOut(hole) && predicate(hole));
+  if (roundCount < MINIMUM_ROUNDS.breakdown) return null;
+  return {
+    average: getMean(holes, (hole) => hole.strokes),
+    toPar: getMean(holes, (hole) => hole.strokes - hole.par),
+    roundCount,
+  };
+}
+
+/** `{ average, toPar, roundCount }`, or null. */
+export const getHoleAverage = (cards, holeNumber) =>
+  getStrokeAverage(cards, (hole) => hole.number === holeNumber);
+
+export function getParAverages(cards) {
+  return PARS.flatMap((par) => {
+    const figure = getStrokeAverage(cards, (hole) => hole.par === par);
+    return figure ? [{ par, ...figure }] : [];
+  });
+}
+
+/** `best` and `hardest` list every hole that ties, and are empty when all holes do. */
+export function getHoleAverages(cards) {
+  const holes = HOLE_NUMBERS.flatMap((number) => {
+    const figure = getHoleAverage(cards, number);
+    return figure ? [{ number, ...figure }] : [];
+  });
+  if (holes.length === 0) return null;
+
+  const lowest = Math.min(...holes.map((hole) => hole.toPar));
+  const highest = Math.max(...holes.map((hole) => hole.toPar));
+  const findHolesAt = (toPar) =>
+    lowest === highest ? [] : holes.filter((hole) => hole.toPar === toPar);
+  return { holes, best: findHolesAt(lowest), hardest: findHolesAt(highest) };
+}
+
+function getScoreCategory({ strokes, par }) {
+  if (strokes === null) return 'pickUps';
+  if (strokes <= par - 2) return 'eagles';
+  if (strokes === par - 1) return 'birdies';
+  if (strokes === par) return 'pars';
+  if (strokes === par + 1) return 'bogeys';
+  return 'worse';
+}
+
+export function getScoreDistribution(cards) {
+  const { holes, roundCount } = collectHoles(cards, () => true);
+  if (roundCount < MINIMUM_ROUNDS.breakdown) return null;
+
+  const counts = { eagles: 0, birdies: 0, pars: 0, bogeys: 0, worse: 0, pickUps: 0 };
+  for (const hole of holes) counts[getScoreCategory(hole)] += 1;
+  return { counts, holeCount: holes.length, roundCount };
+}
+
+/** The lowest score on each hole. `total` is null until all 18 have been holed out. */
+export function getEclectic(cards) {
+  const { holes, roundCount } = collectHoles(cards, isHoledOut);
+  if (roundCount < MINIMUM_ROUNDS.eclectic) return null;
+
+  const bestByNumber = new Map();
+  for (const hole of holes) {
+    const best = bestByNumber.get(hole.number);
+    if (!best || hole.strokes < best.strokes) bestByNumber.set(hole.number, hole);
+  }
+  const bestHoles = [...bestByNumber.values()];
+  const gross = sumBy(bestHoles, (hole) => hole.strokes);
+  return {
+    holes: HOLE_NUMBERS.map((number) => bestByNumber.get(number) ?? { number }),
+    total: bestHoles.length === HOLE_COUNT ? { gross, toPar: gross - sumPar(bestHoles) } : null,
+    roundCount,
+  };
+}

@@ -1,0 +1,11 @@
+export { filterCardsWith, MINIMUM_ROUNDS } from './figures.js';
+export {
+  getEclectic,
+  getHoleAverage,
+  getHoleAverages,
+  getParAverages,
+  getScoreDistribution,
+} from './holeFigures.js';
+export { getMatchRecord } from './matchRecord.js';
+export { compareNines, compareSeasons, getForm, summariseSeason } from './roundFigures.js';
+export { toSeasonCard, toSeasonCards } from './seasonCard.js';
