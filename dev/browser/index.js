@@ -2,6 +2,7 @@ import { createNetworkStandIn } from '../standIns/network.js';
 import { createTokenStoreStandIn } from '../standIns/tokenStore.js';
 import { browserCalendar } from './calendar.js';
 import { createBrowserFiles } from './files.js';
+import { createBrowserPhotos } from './photos.js';
 import { createBrowserPrinter } from './printer.js';
 import { downloadingShareSheet } from './shareSheet.js';
 
@@ -16,6 +17,7 @@ export const createBrowserStandIns = (options, device) => ({
   },
   // With no network interface a browser reports offline, although localhost answers.
   ...(!navigator.onLine && { network: createNetworkStandIn() }),
+  photos: createBrowserPhotos(options, device.photos),
   printer: createBrowserPrinter(options),
   shareSheet: downloadingShareSheet,
   tokenStore: createTokenStoreStandIn(device.storage),

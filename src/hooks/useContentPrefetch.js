@@ -1,31 +1,31 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { CONTENT } from '../constants/content.constants.js';
-import { createFreshCopyQuery } from '../services/cache.store.js';
+import { useWindowDimensions } from 'react-native';
+import { prefetchContent } from '../services/prefetch.api.js';
 import useCapabilities from './useCapabilities.js';
 import useIsAppActive from './useIsAppActive.js';
 import useIsOnline from './useIsOnline.js';
 
-// Leaves the first screen its turn on the network and the JavaScript thread.
+// Lets the first screen load and render before the rest competes with it.
 const PREFETCH_DELAY_MS = 1000;
 
-/** Stores every list while there is a signal, so that tabs never opened work without one. */
+/** Stores the club's content while there is a signal, so that tabs never opened work without one. */
 const useContentPrefetch = () => {
   const capabilities = useCapabilities();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const isAppActive = useIsAppActive();
+  const { width, scale } = useWindowDimensions();
+  const pixelWidth = width * scale;
 
   useEffect(() => {
     if (!isOnline || !isAppActive) return undefined;
-    const timer = setTimeout(() => {
-      for (const name of Object.keys(CONTENT)) {
-        const fetchData = () => capabilities.clubService.getContent(name);
-        queryClient.prefetchQuery(createFreshCopyQuery(capabilities, name, fetchData));
-      }
-    }, PREFETCH_DELAY_MS);
+    const timer = setTimeout(
+      () => prefetchContent({ capabilities, queryClient, pixelWidth }),
+      PREFETCH_DELAY_MS,
+    );
     return () => clearTimeout(timer);
-  }, [capabilities, isAppActive, isOnline, queryClient]);
+  }, [capabilities, isAppActive, isOnline, pixelWidth, queryClient]);
 };
 
 export default useContentPrefetch;
