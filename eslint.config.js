@@ -37,7 +37,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['server/**', 'dev/**', 'tests/**', 'bench/**', '*.config.*', '.*.cjs'],
+    files: ['server/**', 'dev/**', 'tests/**', 'bench/**', '.ci/**', '*.config.*', '.*.cjs'],
     languageOptions: { globals: globals.node },
     rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
