@@ -18,8 +18,7 @@ CREATE TABLE club (
   email text NOT NULL DEFAULT '',
   visitor_notes text NOT NULL DEFAULT '',
   image_url text,
-  map_credit text,
-  version integer NOT NULL DEFAULT 1
+  map_credit text
 );
 
 INSERT INTO club DEFAULT VALUES;

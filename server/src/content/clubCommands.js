@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { emailSchema } from '../../../common/fields.schema.js';
+import { addStaff } from '../console/staff/staff.queries.js';
+import { createDatabase } from '../db/database.js';
+import { migrateDatabase } from '../db/migrate.js';
+import { readSettings } from '../settings.js';
+import { dumpContent } from './dumpContent.js';
+import { loadContent } from './loadContent.js';
+
+/** Migrates first, so that a command works before the service has ever started. */
+async function runWithDatabase(work) {
+  const { databaseUrl, mediaDirectory } = readSettings(process.env, [
+    'databaseUrl',
+    'mediaDirectory',
+  ]);
+  await migrateDatabase(databaseUrl);
+  const db = createDatabase({ databaseUrl, logger: console });
+  try {
+    return await work({ db, mediaDirectory, now: new Date() });
+  } finally {
+    await db.close();
+  }
+}
+
+async function readJsonFile(filePath) {
+  try {
+    // TextDecoder drops the byte order mark that Windows editors add.
+    return JSON.parse(new TextDecoder().decode(await readFile(filePath)));
+  } catch (error) {
+    throw new Error(`Cannot read ${filePath} as JSON: ${error.message}`, { cause: error });
+  }
+}
+
+export async function runAddStaffCommand(address) {
+  const { data: email } = emailSchema.safeParse(address);
+  if (!email) throw new Error(`"${address}" is not an e-mail address.`);
+  await runWithDatabase(({ db }) => addStaff(db, { email }));
+  console.log(`${email} can now sign in at /console.`);
+}
+
+export async function runLoadCommand(filePath) {
+  const content = await readJsonFile(filePath);
+  await runWithDatabase((context) => loadContent(context, content, dirname(filePath)));
+  const parts = Object.entries(content).map(([name, value]) =>
+    Array.isArray(value) ? `${name} (${value.length})` : name,
+  );
+  console.log(`Published ${parts.join(', ') || 'nothing'}.`);
+}
+
+export async function runDumpCommand(outputDirectory) {
+  const { filePath, missingUrls } = await runWithDatabase((context) =>
+    dumpContent(context, outputDirectory),
+  );
+  for (const url of missingUrls) console.warn(`Warning: MEDIA_DIR has no file for ${url}.`);
+  console.log(`Wrote ${filePath}`);
+}
