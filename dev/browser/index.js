@@ -10,7 +10,7 @@ import { downloadingShareSheet } from './shareSheet.js';
 export const createBrowserStandIns = (options, device) => ({
   calendar: browserCalendar,
   display: { getFontScale: () => options.fontScale ?? 1 },
-  files: createBrowserFiles(device.files),
+  files: createBrowserFiles(),
   links: {
     ...device.links,
     openSettings: async () => window.alert("On a phone, this opens Marram's page in Settings."),

@@ -74,10 +74,10 @@ export async function openPhone(
     openTab: (name) => page.getByRole('tab', { name }).click(),
 
     /** Sets the proxy's mode and, as the OS would, tells NetInfo when the link goes up or down. */
-    async setNetwork(mode) {
+    async setNetwork(mode, { isAnnounced = true } = {}) {
       const hasLinkChanged = (mode === 'offline') !== (proxy.mode === 'offline');
       proxy.mode = mode;
-      if (hasLinkChanged)
+      if (hasLinkChanged && isAnnounced)
         await page.evaluate(() => navigator.connection.dispatchEvent(new Event('change')));
     },
 
