@@ -3,11 +3,15 @@ import express from 'express';
 import helmet from 'helmet';
 import pinoHttp from 'pino-http';
 import { LIMITS } from '../../common/limits.js';
+import { createAuthRouter } from './auth/auth.routes.js';
+import { createBookingsRouter } from './bookings/bookings.routes.js';
 import { createConsoleRouter } from './console/console.routes.js';
 import { createContentRouter } from './content/content.routes.js';
 import { createEventsRouter } from './events/events.routes.js';
 import { createProblemHandler, Problem } from './http/problem.js';
 import { createSnapshots } from './http/snapshots.js';
+import { createUnsubscribeRouter } from './mail/unsubscribe.routes.js';
+import { createProfileRouter } from './profile/profile.routes.js';
 
 // Headers and query strings carry tokens, so the log has neither.
 const LOG_SERIALIZERS = {
@@ -15,9 +19,29 @@ const LOG_SERIALIZERS = {
   res: ({ statusCode }) => ({ statusCode }),
 };
 
-export function createApp({ db, changeListener, mailer, clock, settings, logger }) {
+const HELMET_OPTIONS = {
+  crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // The only page outside the console is the unsubscribe form, which has inline styles.
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: "'none'",
+      imgSrc: "'self'",
+      mediaSrc: "'self'",
+      styleSrc: "'unsafe-inline'",
+      formAction: "'self'",
+    },
+  },
+};
+
+function forbidCaching(request, response, next) {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function createApp({ db, changeListener, clock, settings, logger }) {
   const snapshots = createSnapshots({ changeListener, clock });
-  const dependencies = { db, mailer, clock, settings, logger, snapshots };
+  const dependencies = { db, clock, settings, logger, snapshots };
 
   const app = express();
   app.disable('x-powered-by');
@@ -27,7 +51,7 @@ export function createApp({ db, changeListener, mailer, clock, settings, logger 
   // The console has its own headers, body parsers and error pages, and allows no other origin.
   app.use('/console', createConsoleRouter(dependencies));
 
-  app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
+  app.use(helmet(HELMET_OPTIONS));
   app.use(cors({ exposedHeaders: ['Date', 'ETag', 'Retry-After'], maxAge: 7200 }));
   app.use(express.json({ limit: LIMITS.jsonBodyBytes }));
 
@@ -38,6 +62,13 @@ export function createApp({ db, changeListener, mailer, clock, settings, logger 
 
   app.use(createEventsRouter(dependencies));
   app.use(createContentRouter(dependencies));
+
+  // The routes below respond with one guest's data.
+  app.use(forbidCaching);
+  app.use(createBookingsRouter(dependencies));
+  app.use(createAuthRouter(dependencies));
+  app.use(createProfileRouter(dependencies));
+  app.use(createUnsubscribeRouter(dependencies));
 
   app.use((request) => {
     throw new Problem('not_found', `No route matches ${request.method} ${request.path}`);

@@ -1,28 +1,69 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { createTransport } from 'nodemailer';
 import { createApp } from './app.js';
+import { deleteExpiredSignInData } from './auth/auth.queries.js';
+import { startBackgroundLoop } from './backgroundLoop.js';
+import { lapseClosedWaitingLists } from './bookings/waitingList.service.js';
 import { ChangeListener } from './db/changeListener.js';
 import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
+import { closeServer } from './http/closeServer.js';
+import { createMailer } from './mail/mailer.js';
+import { startMailWorker } from './mail/mailWorker.js';
+import { SettingsError } from './settings.js';
+
+const WAITING_LIST_SWEEP_INTERVAL_MS = 10_000;
+const SIGN_IN_CLEANUP_INTERVAL_MS = 3_600_000;
 
 export const systemClock = { now: () => new Date() };
 
-/** Migrates the database, then serves HTTP until `stop` is called. */
+async function startListening(server, { host, port }) {
+  try {
+    await once(server.listen(port, host), 'listening');
+  } catch (error) {
+    const message = `Cannot listen on HOST ${host}, PORT ${port}: ${error.code}.`;
+    throw new SettingsError(message, { cause: error });
+  }
+}
+
+function startBackgroundLoops(dependencies) {
+  const { db, changeListener, clock, logger } = dependencies;
+  const mailWorker = startMailWorker(dependencies);
+  // Nearly all mail is queued together with a change to an event or a sign-in code.
+  changeListener.on('change', mailWorker.wake);
+  const waitingListSweep = startBackgroundLoop({
+    name: 'waiting list sweep',
+    intervalMs: WAITING_LIST_SWEEP_INTERVAL_MS,
+    runTask: () => lapseClosedWaitingLists(db, clock.now()),
+    logger,
+  });
+  const signInCleanup = startBackgroundLoop({
+    name: 'sign-in cleanup',
+    intervalMs: SIGN_IN_CLEANUP_INTERVAL_MS,
+    runTask: () => deleteExpiredSignInData(db, clock.now()),
+    logger,
+  });
+  return [mailWorker, waitingListSweep, signInCleanup];
+}
+
+/** Migrates the database, then serves HTTP and sends mail until `stop` is called. */
 export async function startService({ settings, logger, clock = systemClock }) {
   const { databaseUrl } = settings;
   await migrateDatabase(databaseUrl);
   const db = createDatabase({ databaseUrl, logger });
   const changeListener = new ChangeListener({ databaseUrl, logger });
-  await changeListener.connect();
-  const mailer = createTransport(settings.smtpUrl, { from: settings.mailFrom });
+  const mailer = createMailer(settings);
+  const dependencies = { db, changeListener, mailer, clock, settings, logger };
 
-  const server = createServer(createApp({ db, changeListener, mailer, clock, settings, logger }));
-  await once(server.listen(settings.port, settings.host), 'listening');
+  // Nothing has connected yet, so a failure to listen leaves nothing open.
+  const server = createServer(createApp(dependencies));
+  await startListening(server, settings);
+  await changeListener.connect();
+  const loops = startBackgroundLoops(dependencies);
 
   async function stop() {
-    server.close();
-    server.closeAllConnections();
+    await Promise.all([closeServer(server), ...loops.map((loop) => loop.stop())]);
+    mailer.close();
     await changeListener.close();
     await db.close();
   }

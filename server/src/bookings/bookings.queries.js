@@ -1,11 +1,7 @@
-export const BOOKING_COLUMNS = `
-  booking.id, booking.event_id AS "eventId", booking.guest_id AS "guestId",
-  booking.party_size AS "partySize", booking.note, booking.reference, booking.status,
-  booking.idempotency_key AS "idempotencyKey", booking.request_hash AS "requestHash",
-  booking.created_at AS "createdAt"`;
-
 const SELECT_WITH_POSITION = `
-  SELECT ${BOOKING_COLUMNS},
+  SELECT id, event_id AS "eventId", guest_id AS "guestId", party_size AS "partySize", note,
+    reference, status, idempotency_key AS "idempotencyKey", request_hash AS "requestHash",
+    created_at AS "createdAt",
     CASE WHEN booking.status = 'pending' THEN (
       SELECT count(*)::integer FROM bookings
       WHERE event_id = booking.event_id AND status = 'pending'
@@ -69,12 +65,13 @@ export async function listEventIdsWithWaitingList(db) {
   return rows.map((row) => row.event_id);
 }
 
-/** Returns the new booking's id. */
+/** Returns the new booking's id, or undefined if the guest has already used `idempotencyKey`. */
 export async function insertBooking(transaction, booking) {
   const { rows } = await transaction.query(
     `INSERT INTO bookings (event_id, guest_id, guest_name, party_size, note, reference, status,
                            idempotency_key, request_hash, created_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+     ON CONFLICT (guest_id, idempotency_key) DO NOTHING
      RETURNING id`,
     [
       booking.eventId,

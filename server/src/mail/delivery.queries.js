@@ -1,0 +1,59 @@
+/** Leases up to `limit` due mails. If the worker dies, they are due again when the lease ends. */
+export async function claimDueMail(db, { limit, leaseSeconds }) {
+  const { rows } = await db.query(
+    `WITH due AS MATERIALIZED (
+       SELECT id FROM outbox WHERE next_attempt_at <= now()
+       ORDER BY priority, next_attempt_at LIMIT $1
+       FOR UPDATE SKIP LOCKED
+     )
+     UPDATE outbox
+     SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $2)
+     WHERE id IN (SELECT id FROM due)
+     RETURNING id, kind, recipient, event_id AS "eventId", payload, created_at AS "createdAt",
+               attempt_count AS "attemptCount", expires_at <= now() AS "isExpired"`,
+    [limit, leaseSeconds],
+  );
+  return rows;
+}
+
+export async function renewLease(db, mailId, leaseSeconds) {
+  await db.query(
+    'UPDATE outbox SET next_attempt_at = now() + make_interval(secs => $2) WHERE id = $1',
+    [mailId, leaseSeconds],
+  );
+}
+
+export async function deleteMail(db, mailId) {
+  await db.query('DELETE FROM outbox WHERE id = $1', [mailId]);
+}
+
+/** A null `retrySeconds` suspends the mail until staff retry it. */
+export async function recordMailFailure(db, mailId, { message, retrySeconds }) {
+  await db.query(
+    `UPDATE outbox SET last_error = $2, next_attempt_at = now() + make_interval(secs => $3)
+     WHERE id = $1`,
+    [mailId, message, retrySeconds],
+  );
+}
+
+/** The oldest `limit` mails whose last attempt failed; each row carries the `totalCount`. */
+export async function listFailingMail(db, limit) {
+  const { rows } = await db.query(
+    `SELECT outbox.id, kind, recipient, events.title AS "eventTitle", last_error AS "lastError",
+            created_at AS "createdAt", next_attempt_at IS NULL AS "isRejected",
+            count(*) OVER ()::integer AS "totalCount"
+     FROM outbox LEFT JOIN events ON events.id = outbox.event_id
+     WHERE last_error IS NOT NULL
+     ORDER BY outbox.id LIMIT $1`,
+    [limit],
+  );
+  return rows;
+}
+
+export async function retryRejectedMail(db) {
+  await db.query('UPDATE outbox SET next_attempt_at = now() WHERE next_attempt_at IS NULL');
+}
+
+export async function deleteRejectedMail(db) {
+  await db.query('DELETE FROM outbox WHERE next_attempt_at IS NULL');
+}
