@@ -8,6 +8,7 @@ import { createBookingsRouter } from './bookings/bookings.routes.js';
 import { createConsoleRouter } from './console/console.routes.js';
 import { createContentRouter } from './content/content.routes.js';
 import { createEventsRouter } from './events/events.routes.js';
+import { createOpenApiRouter } from './http/openApi.routes.js';
 import { createProblemHandler, Problem } from './http/problem.js';
 import { createSnapshots } from './http/snapshots.js';
 import { createUnsubscribeRouter } from './mail/unsubscribe.routes.js';
@@ -62,6 +63,7 @@ export function createApp({ db, changeListener, clock, settings, logger }) {
 
   app.use(createEventsRouter(dependencies));
   app.use(createContentRouter(dependencies));
+  app.use(createOpenApiRouter(dependencies));
 
   // The routes below respond with one guest's data.
   app.use(forbidCaching);

@@ -67,5 +67,5 @@ export async function startService({ settings, logger, clock = systemClock }) {
     await changeListener.close();
     await db.close();
   }
-  return { port: server.address().port, db, stop };
+  return { port: server.address().port, db, changeListener, stop };
 }

@@ -47,6 +47,7 @@ export async function startTestService() {
     url: settings.publicUrl,
     http: supertest(settings.publicUrl),
     db: service.db,
+    changeListener: service.changeListener,
     clock,
     settings,
     environment,

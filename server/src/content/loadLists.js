@@ -13,13 +13,12 @@ import {
 import { menuItemSchema, restaurantSchema } from '../dining/dining.schema.js';
 import { getMenuItemKey, publishMenuItem } from '../dining/dining.service.js';
 import { listEvents, lockEvents } from '../events/events.queries.js';
-import { eventInputSchema } from '../events/events.schema.js';
+import { createEventSchema } from '../events/events.schema.js';
 import { saveEvent } from '../events/events.service.js';
 import { Problem } from '../http/problem.js';
 import { listPromotions, savePromotion } from '../promotions/promotions.queries.js';
 import { createPromotionSchema } from '../promotions/promotions.schema.js';
 import { reorderRows } from './content.queries.js';
-import { mediaUrlSchema } from './fields.schema.js';
 import { describeRecord } from './loadErrors.js';
 import { buildNaturalKey, matchRecords } from './matchRecords.js';
 import { parseRecord } from './parseRecord.js';
@@ -62,20 +61,6 @@ export async function loadPromotions(context, inputs) {
     schema: createPromotionSchema(context.timeZone),
     save: savePromotion,
   });
-}
-
-/** `eventInputSchema` needs UTC offsets, which a load file may leave out. */
-function createEventSchema(timeZone) {
-  const time = createInstantSchema(timeZone).transform((instant) => instant.toISOString());
-  return z
-    .looseObject({
-      imageUrl: mediaUrlSchema,
-      startsAt: time,
-      endsAt: time,
-      bookingCutoff: time.nullish(),
-      cancelCutoff: time.nullish(),
-    })
-    .pipe(eventInputSchema);
 }
 
 export async function loadEvents(context, inputs) {

@@ -49,13 +49,13 @@ export async function upsertEvent(transaction, event) {
     description: event.description,
     venue: event.venue,
     image_url: event.imageUrl,
-    starts_at: new Date(event.startsAt),
-    ends_at: new Date(event.endsAt),
+    starts_at: event.startsAt,
+    ends_at: event.endsAt,
     capacity: event.capacity,
     max_party_size: event.maxPartySize,
     price_text: event.priceText,
-    booking_cutoff: new Date(event.bookingCutoff),
-    cancel_cutoff: new Date(event.cancelCutoff),
+    booking_cutoff: event.bookingCutoff,
+    cancel_cutoff: event.cancelCutoff,
   };
   const columns = Object.keys(values);
   const qualifyColumns = (table) => columns.map((column) => `${table}.${column}`).join();

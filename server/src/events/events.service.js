@@ -9,7 +9,7 @@ import { getEvent, lockEvent } from './eventLookup.js';
 import * as queries from './events.queries.js';
 
 const getIds = (bookings) => bookings.map((booking) => booking.id);
-const toEpochMinutes = (instant) => Math.floor(new Date(instant) / 60_000);
+const toEpochMinutes = (instant) => Math.floor(instant / 60_000);
 
 // Editors type whole minutes, so a difference in seconds is not a move.
 const hasMoved = (stored, input) =>
@@ -31,7 +31,7 @@ function assertEditAllowed(stored, input, expectedVersion) {
 }
 
 /**
- * Creates or updates an event from `input`, as parsed by eventInputSchema, and returns its row.
+ * Creates or updates an event from `input`, as parsed by createEventSchema, and returns its row.
  * With `expectedVersion`, throws `edit_conflict` unless that is still the stored version.
  */
 export async function saveEvent(transaction, input, { now, expectedVersion }) {
@@ -43,7 +43,7 @@ export async function saveEvent(transaction, input, { now, expectedVersion }) {
   if (input.status === 'cancelled') {
     await cancelEvent(transaction, eventId);
   } else if (stored) {
-    if (hasMoved(stored, input) && new Date(input.endsAt) > now) {
+    if (hasMoved(stored, input) && input.endsAt > now) {
       const bookings = await listLiveBookings(transaction, eventId);
       const previous = { startsAt: stored.startsAt, endsAt: stored.endsAt, venue: stored.venue };
       await queueBookingMail(transaction, 'event_moved', getIds(bookings), { previous });

@@ -35,6 +35,7 @@ export function createProblemHandler({ logger }) {
     const { code, status, message, extensions } = toProblem(error);
     if (code === 'internal_error') logger.error({ err: error }, 'request failed');
     if (extensions.retryAfterSeconds) response.set('Retry-After', extensions.retryAfterSeconds);
+    if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     response
       .status(status)
       .type('application/problem+json')
