@@ -1,0 +1,56 @@
+/** Why there is no live distance. `hasSettingsButton` marks what the guest can fix in Settings. */
+export const DISTANCE_STATUSES = {
+  asking: {
+    icon: 'map-marker-question-outline',
+    title: 'Allow location',
+    message: 'It measures your distance to the green and never leaves this phone.',
+  },
+  searching: {
+    icon: 'crosshairs',
+    title: 'Finding GPS…',
+    message: 'This is quickest under open sky.',
+  },
+  denied: {
+    icon: 'map-marker-off-outline',
+    title: 'Location denied',
+    message: 'Allow it for live distances.',
+    hasSettingsButton: true,
+  },
+  switchedOff: {
+    icon: 'crosshairs-off',
+    title: 'Location is off',
+    message: 'Turn it on for this phone.',
+    hasSettingsButton: true,
+  },
+  approximate: {
+    icon: 'map-marker-radius-outline',
+    title: 'Rough location',
+    message: 'Turn on Precise Location.',
+    hasSettingsButton: true,
+  },
+  unavailable: {
+    icon: 'map-marker-alert-outline',
+    title: 'GPS unavailable',
+    message: "This phone isn't giving its position just now.",
+  },
+  weakSignal: {
+    icon: 'crosshairs-question',
+    title: 'Weak GPS signal',
+    message: 'Too rough to choose a club by. Try open ground.',
+  },
+  signalLost: {
+    icon: 'crosshairs-question',
+    title: 'GPS signal lost',
+    message: 'Distances return as soon as it does.',
+  },
+  offCourse: {
+    icon: 'map-marker-distance',
+    title: 'Not on course',
+    message: "Live distances start when you're near this hole.",
+  },
+  unmapped: {
+    icon: 'map-outline',
+    title: 'Hole not mapped',
+    message: "The club hasn't mapped this hole yet.",
+  },
+};

@@ -1,0 +1,113 @@
+import { METRES_PER_YARD } from '../../../common/geometry.js';
+import { classifyHazard } from './hazardKinds.js';
+import { createHoleFrame } from './holeFrame.js';
+import {
+  findPointAlong,
+  measureDistanceToArea,
+  measureDistanceToLine,
+  measureLine,
+} from './plane.js';
+import {
+  sketchBunker,
+  sketchFairway,
+  sketchGreen,
+  sketchLineOfPlay,
+  sketchPond,
+  sketchStream,
+  sketchTeeBox,
+} from './sketch.js';
+
+// A hazard point this close to an outline of its kind refers to that outline.
+const OUTLINE_MATCH_METRES = { bunker: 10, water: 30 };
+const HOLE_CORRIDOR_METRES = 90;
+
+function projectOutlines(outlines, frame) {
+  const projectLine = (line) => line.map(([lng, lat]) => frame.toPoint({ lat, lng }));
+  const projectLines = (name) => (outlines?.[name] ?? []).map(projectLine);
+  return {
+    lineOfPlay: projectLine(outlines?.lineOfPlay ?? []),
+    fairways: projectLines('fairways'),
+    greens: projectLines('greens'),
+    tees: projectLines('tees'),
+    bunkers: projectLines('bunkers'),
+    water: projectLines('water'),
+    streams: projectLines('streams'),
+  };
+}
+
+function hasOutline({ kind, point }, { bunkers, water, streams }) {
+  if (kind === 'bunker')
+    return bunkers.some((ring) => measureDistanceToArea(point, ring) < OUTLINE_MATCH_METRES.bunker);
+  return (
+    water.some((ring) => measureDistanceToArea(point, ring) < OUTLINE_MATCH_METRES.water) ||
+    streams.some((line) => measureDistanceToLine(point, line) < OUTLINE_MATCH_METRES.water)
+  );
+}
+
+/**
+ * A hole has one tee position. It belongs to the tee whose card length is nearest an outlined line
+ * of play's, or else to the longest. The other tees are offset along the line by their lengths.
+ */
+function locateTeeMarkers(lengthsByTee, lineOfPlay, isLineOutlined) {
+  const lengths = Object.values(lengthsByTee);
+  const lineYards = measureLine(lineOfPlay) / METRES_PER_YARD;
+  const [nearestYards] = [...lengths].sort(
+    (first, second) => Math.abs(first - lineYards) - Math.abs(second - lineYards),
+  );
+  const mappedYards = isLineOutlined ? nearestYards : Math.max(...lengths);
+  return Object.entries(lengthsByTee).map(([teeName, yards]) => ({
+    teeName,
+    point: findPointAlong(lineOfPlay, (mappedYards - yards) * METRES_PER_YARD),
+  }));
+}
+
+/**
+ * Everything drawn for a mapped hole, in metres in its `frame`: the club's outlines, and a sketch
+ * in place of each one that is missing.
+ */
+export function buildHoleLayout(hole) {
+  const frame = createHoleFrame(hole);
+  const outlines = projectOutlines(hole.outlines, frame);
+  const tee = frame.toPoint(hole.tee);
+  const green = {
+    front: frame.toPoint(hole.green.front),
+    centre: frame.toPoint(hole.green.centre),
+    back: frame.toPoint(hole.green.back),
+  };
+  const isLineOutlined = outlines.lineOfPlay.length > 1;
+  const lineOfPlay = isLineOutlined ? outlines.lineOfPlay : sketchLineOfPlay(hole, tee, green);
+  const teeMarkers = locateTeeMarkers(hole.lengthsByTee, lineOfPlay, isLineOutlined);
+  const hazards = hole.hazards.map((hazard) => ({
+    kind: classifyHazard(hazard.name).kind,
+    point: frame.toPoint(hazard),
+  }));
+
+  const listPointsToSketch = (kind) =>
+    hazards
+      .filter((hazard) => hazard.kind === kind && !hasOutline(hazard, outlines))
+      .map(({ point }) => point);
+  // An outlined par 3 with no fairway really has none.
+  const isFairwaySketched =
+    outlines.fairways.length === 0 && (hole.par > 3 || outlines.greens.length === 0);
+
+  return {
+    frame,
+    tee,
+    green,
+    lineOfPlay,
+    teeMarkers,
+    hazards,
+    isFairwaySketched,
+    fairways: isFairwaySketched ? [sketchFairway(lineOfPlay, hole.par)] : outlines.fairways,
+    greens: outlines.greens.length > 0 ? outlines.greens : [sketchGreen(green)],
+    tees:
+      outlines.tees.length > 0 ? outlines.tees : teeMarkers.map(({ point }) => sketchTeeBox(point)),
+    bunkers: [...outlines.bunkers, ...listPointsToSketch('bunker').map(sketchBunker)],
+    water: [...outlines.water, ...listPointsToSketch('water').map(sketchPond)],
+    streams: [...outlines.streams, ...listPointsToSketch('stream').map(sketchStream)],
+  };
+}
+
+/** False for a player who is elsewhere on the course and only browsing this hole. */
+export const isOnHole = (position, { frame, lineOfPlay }) =>
+  measureDistanceToLine(frame.toPoint(position), lineOfPlay) <= HOLE_CORRIDOR_METRES;

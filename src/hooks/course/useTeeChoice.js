@@ -1,0 +1,16 @@
+import { listTeeNames } from '../../golf/course/courseCard.js';
+import usePreferences from '../usePreferences.js';
+
+/** The tee to show: `requestedTeeName`, else the one last chosen, else the longest. */
+const useTeeChoice = (holes, requestedTeeName) => {
+  const { teeName: savedTeeName, savePreferences } = usePreferences();
+  const teeNames = listTeeNames(holes ?? []);
+  const chosenTeeName = [requestedTeeName, savedTeeName].find((name) => teeNames.includes(name));
+  return {
+    teeNames,
+    teeName: chosenTeeName ?? teeNames[0],
+    chooseTee: (teeName) => savePreferences({ teeName }),
+  };
+};
+
+export default useTeeChoice;
