@@ -54,11 +54,11 @@ const HOLE_TIPS = [
   ],
   [
     'Take one more club',
-    'The sea breeze holds the ball up. Clear the burn, and anything short still finds the sand.',
+    'The sea breeze holds the ball up. Once over the burn, there is still sand short on both sides.',
   ],
   [
     'Left of the lighthouse',
-    'The sea is right and long. The left half of the green is safe, and the front is open.',
+    'Both bunkers and the beach are on the right. The left half of the green is wide open.',
   ],
   [
     'Follow the shore',

@@ -37,3 +37,10 @@ const MILL_BURN = [
 export const SHORELINE = traceSpline(SHORE, 6);
 export const SEA_RING = [...SHORELINE, ...toPoints(OFFSHORE_CORNERS)];
 export const BURNS = [SALTINGS_BURN, MILL_BURN].map((pairs) => traceSpline(pairs, 5));
+
+/** `bearing` is the direction that the front faces. */
+export const BUILDING_SITES = {
+  clubhouse: { point: [-92, 92], bearing: 325 },
+  lighthouse: { point: [818, 2556], bearing: 185 },
+  hut: { point: [192, 2398], bearing: 70 },
+};

@@ -32,3 +32,13 @@ export function createBlob({ centre, length, width, bearing, roughness, seed, po
   );
   return { centre, ring, locateEdge };
 }
+
+/** Rounds the corners of an open ring by moving each point towards its neighbours. */
+export const smoothRing = (ring) =>
+  ring.map((point, index) => {
+    const midpoint = ring
+      .at(index - 1)
+      .clone()
+      .lerp(ring[(index + 1) % ring.length], 0.5);
+    return midpoint.lerp(point, 0.5);
+  });
