@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import ContentGate from '../../components/ContentGate.jsx';
 import DetailRow from '../../components/DetailRow.jsx';
+import NextBookingCard from '../../components/Events/NextBookingCard.jsx';
 import FreshnessNotice from '../../components/FreshnessNotice.jsx';
 import ActionTile from '../../components/Home/ActionTile.jsx';
 import CourseStatusLine from '../../components/Home/CourseStatusLine.jsx';
@@ -10,6 +11,7 @@ import PromotionCard from '../../components/Home/PromotionCard.jsx';
 import IconAction from '../../components/IconAction.jsx';
 import Page from '../../components/Page.jsx';
 import PageScroll from '../../components/PageScroll.jsx';
+import ResumeRoundCards from '../../components/Round/ResumeRoundCards.jsx';
 import RowCard from '../../components/RowCard.jsx';
 import SectionHeading from '../../components/SectionHeading.jsx';
 import TabHeading from '../../components/TabHeading.jsx';
@@ -41,6 +43,8 @@ const HomeScreen = () => {
         </TabHeading>
         {courseStatus && <CourseStatusLine {...courseStatus} />}
         <FreshnessNotice query={query} />
+        <ResumeRoundCards />
+        <NextBookingCard />
         <View style={styles.tiles}>
           <ActionTile
             icon="golf"

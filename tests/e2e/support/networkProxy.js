@@ -1,6 +1,6 @@
-import { once } from 'node:events';
-import { createServer, request as sendRequest } from 'node:http';
+import { request as sendRequest } from 'node:http';
 import { buffer } from 'node:stream/consumers';
+import { startHttpServer } from '../../../dev/httpServer.js';
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
 
@@ -19,7 +19,7 @@ export async function startNetworkProxy(serviceUrl, mode = 'online') {
       .end(body);
   }
 
-  const server = createServer(async (request, response) => {
+  const server = await startHttpServer(async (request, response) => {
     const body = await buffer(request).catch(() => Buffer.alloc(0));
     const { method, url, headers } = request;
     proxy.requests.push({ method, url, headers, body: body.toString() });
@@ -38,13 +38,5 @@ export async function startNetworkProxy(serviceUrl, mode = 'online') {
     // A phone sends no CORS preflight, so a fault never applies to one.
     handlers[method === 'OPTIONS' ? 'online' : proxy.mode]();
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-
-  return Object.assign(proxy, {
-    url: `http://127.0.0.1:${server.address().port}`,
-    stop() {
-      server.close();
-      server.closeAllConnections();
-    },
-  });
+  return Object.assign(proxy, server);
 }

@@ -8,10 +8,12 @@ export const PHONE_SIZES = {
   large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },
 };
 
-// Chromium logs each failed request itself, which is not the app's output.
+// Notices about the browser itself: Chromium logs each failed request, and react-native-web says
+// once that it has no native driver for Paper's animations.
+const BROWSER_NOTICE = /^(Failed to load resource|Animated: `useNativeDriver` is not supported)/;
+
 const isAppWarning = (message) =>
-  ['warning', 'error'].includes(message.type()) &&
-  !message.text().startsWith('Failed to load resource');
+  ['warning', 'error'].includes(message.type()) && !BROWSER_NOTICE.test(message.text());
 
 /**
  * Opens the app as a clean install with its own storage and its own connection to the service.

@@ -1,10 +1,10 @@
 import { execFile } from 'node:child_process';
-import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import express from 'express';
 import { EXPO_CLI_PATH, EXPO_ENVIRONMENT, PROJECT_ROOT } from '../../../dev/expoCli.js';
+import { startHttpServer } from '../../../dev/httpServer.js';
 
 const BUILD_DIRECTORY = join(PROJECT_ROOT, 'dev/.expo/web-build');
 
@@ -18,16 +18,8 @@ export async function exportWebBuild() {
 export async function serveWebBuild(directory = BUILD_DIRECTORY) {
   if (!existsSync(directory))
     throw new Error(`${directory} is missing: run the tests with npm test.`);
-  const server = express()
+  const app = express()
     .use(express.static(directory))
-    .use((request, response) => response.sendFile('index.html', { root: directory }))
-    .listen(0, '127.0.0.1');
-  await once(server, 'listening');
-  return {
-    url: `http://127.0.0.1:${server.address().port}`,
-    stop() {
-      server.close();
-      server.closeAllConnections();
-    },
-  };
+    .use((request, response) => response.sendFile('index.html', { root: directory }));
+  return startHttpServer(app);
 }
