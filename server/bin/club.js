@@ -16,6 +16,10 @@ const ONE_ARGUMENT_COMMANDS = new Map([
 
 async function runCommand([name, ...args]) {
   if (name === 'help' || name === '--help') return console.log(USAGE);
+  if (name === 'preview') {
+    const { runPreviewCommand } = await import('../src/imports/previewCommand.js');
+    return runPreviewCommand(args);
+  }
   if (!ONE_ARGUMENT_COMMANDS.has(name) || args.length !== 1) throw new Error(USAGE);
   return ONE_ARGUMENT_COMMANDS.get(name)(args[0]);
 }

@@ -8,7 +8,7 @@ CREATE TABLE staff (
 
 -- Separate from guests' sessions, so that no guest token can open the console.
 CREATE TABLE staff_sessions (
-  token_hash bytea PRIMARY KEY,
+  token_hash text PRIMARY KEY,
   staff_id text NOT NULL REFERENCES staff ON DELETE CASCADE,
   expires_at timestamptz NOT NULL
 );

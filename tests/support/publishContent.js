@@ -5,4 +5,6 @@ export async function publishContent(service, content, sourceDirectory) {
   const { db, settings, clock } = service;
   const context = { db, mediaDirectory: settings.mediaDirectory, now: clock.now() };
   await loadContent(context, content, sourceDirectory);
+  // NOTIFY is asynchronous, so the test's next request could otherwise get an old snapshot.
+  service.changeListener.emit('reset');
 }

@@ -64,7 +64,7 @@ export function listUtcOffsets(now, timeZone) {
  * time that a clock change skips is refused and one that it repeats is the first occurrence.
  */
 export function createInstantSchema(timeZone) {
-  return z.union([z.date(), z.string()], INVALID_TIME_MESSAGE).transform((value, context) => {
+  return z.union([z.date(), z.string()], 'Enter a date and time').transform((value, context) => {
     if (value instanceof Date) return value;
     const text = value.trim().replace(' ', 'T');
     const { wallClock, offset } = DATE_TIME_PATTERN.exec(text)?.groups ?? {};

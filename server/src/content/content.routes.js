@@ -5,6 +5,7 @@ import { listPublishedHoles, listTees } from '../course/course.service.js';
 import { listTips } from '../course/tips.queries.js';
 import { listMenuItems, listRestaurants } from '../dining/dining.queries.js';
 import { createMediaRouter } from '../media/media.routes.js';
+import { getPromotionPhase } from '../promotions/promotionPhase.js';
 import { listPromotions } from '../promotions/promotions.queries.js';
 
 /** The earliest of `instants` that is after `now`, or undefined. */
@@ -26,7 +27,7 @@ async function readPromotions(db, now) {
   const promotions = await listPromotions(db);
   const boundaries = promotions.flatMap(({ startsAt, endsAt }) => [startsAt, endsAt]);
   return {
-    body: promotions.filter(({ startsAt, endsAt }) => startsAt <= now && now < endsAt),
+    body: promotions.filter((promotion) => getPromotionPhase(promotion, now) === 'current'),
     expiresAt: findNextBoundary(boundaries, now),
   };
 }
