@@ -1,5 +1,5 @@
-import { findChangeRefusal, isLiveBooking } from '../../common/booking.js';
-import { hasEventEnded } from './eventTime.helper.js';
+import { findCancellationRefusal, findChangeRefusal, isLiveBooking } from '../../common/booking.js';
+import { formatClubDayAndTime, getWaitingListCutoff, hasEventEnded } from './eventTime.helper.js';
 
 export const BOOKING_BADGES = {
   confirmed: { label: 'Booked', tone: 'accent', icon: 'check' },
@@ -12,7 +12,7 @@ const compareByStart = (first, second) =>
   Date.parse(first.event.startsAt) - Date.parse(second.event.startsAt);
 
 export const findLiveBooking = (bookings, eventId) =>
-  bookings?.find((booking) => booking.eventId === eventId && isLiveBooking(booking));
+  bookings.find((booking) => booking.eventId === eventId && isLiveBooking(booking));
 
 /** Upcoming bookings, live ones first and then soonest first; past ones, latest first. */
 export function splitBookings(bookings, now) {
@@ -67,6 +67,23 @@ export function describeBookingOutcome(booking, guestName, now) {
   const [firstName] = guestName.split(' ');
   const title = firstName ? `You're booked, ${firstName}` : "You're booked";
   return { icon: 'check', title, message: 'Give this reference at the door.' };
+}
+
+/** `{ title, caption }` for the cutoff that matters to `booking`, or null when none does. */
+export function describeBookingDeadline(booking, now) {
+  const { event } = booking;
+  if (!isLiveBooking(booking) || hasEventEnded(event, now)) return null;
+  if (booking.status === 'pending') {
+    const title = `List closes ${formatClubDayAndTime(getWaitingListCutoff(event))}`;
+    return { title, caption: 'You can leave it at any time' };
+  }
+  const cutoff = formatClubDayAndTime(event.cancelCutoff);
+  return findCancellationRefusal(event, booking, now)
+    ? {
+        title: `Cancelling closed ${cutoff}`,
+        caption: 'If your plans change, please call the club',
+      }
+    : { title: `Cancel by ${cutoff}`, caption: 'After that, please call the club' };
 }
 
 /** The party sizes that `booking` can change to now, as `{ min, max }`. */

@@ -47,6 +47,23 @@ const OTHER_REFUSAL = {
   message: 'Check the details and try again.',
 };
 
+/** Notice props by an attempt's `status`. */
+export const ATTEMPT_NOTICES = {
+  unconfirmed: {
+    tone: 'sand',
+    icon: 'help-circle-outline',
+    title: 'Your booking is unconfirmed',
+    message:
+      "The club hasn't answered yet. We'll keep checking and show the result in My Bookings.",
+  },
+  notReceived: {
+    tone: 'danger',
+    icon: 'alert-circle-outline',
+    title: "Your booking didn't go through",
+    message: 'Nothing is booked, so you can safely try again.',
+  },
+};
+
 /** Whether the service itself refused the request. After any other failure it may have succeeded. */
 export const isDefiniteRefusal = (error) => PROBLEMS[error.code]?.status < 500;
 

@@ -54,7 +54,10 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
     }
   }
 
-  /** `request` is `{ eventId, eventTitle, partySize, note, isWaitingList }`. */
+  /**
+   * `request` is `{ eventId, eventTitle, partySize, note, isWaitingList }`. Rejects only when the
+   * request certainly booked nothing; an unknown outcome leaves an `unconfirmed` attempt.
+   */
   async function submitBooking(request) {
     const previous = getGuest().attempts.find(({ eventId }) => eventId === request.eventId);
     if (previous?.status === 'sending') return;
@@ -73,10 +76,10 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
       await writeBooking((token) => send(token, keyedRequest));
       await removeAttempt(idempotencyKey);
     } catch (error) {
-      const isAnswered =
-        isDefiniteRefusal(error) && !(isRetry && CODES_BEFORE_KEY_LOOKUP.includes(error.code));
+      const isRefused = isDefiniteRefusal(error);
+      const isAnswered = isRefused && !(isRetry && CODES_BEFORE_KEY_LOOKUP.includes(error.code));
       await dispatch({ type: isAnswered ? 'attemptRemoved' : 'attemptUnanswered', idempotencyKey });
-      throw error;
+      if (isRefused) throw error;
     }
   }
 

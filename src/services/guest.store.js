@@ -113,6 +113,7 @@ export function createGuestStore({ clubService, storage, tokenStore }, onSession
     loadGuest,
     callWithToken,
     syncProfile,
+    waitForSync: () => syncQueue,
     signIn,
     signOut,
     deleteAccount,

@@ -2,16 +2,24 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { eventPropType } from '../../constants/eventPropTypes.constants.js';
 import { toClubWallClock } from '../../helpers/clubTime.helper.js';
+import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { styles } from '../../styles/events/eventCard.styles.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
-import useLayoutSize from '../../hooks/useLayoutSize.js';
 import AppText from '../AppText.jsx';
 import Badge from '../Badge.jsx';
 import Card from '../Card.jsx';
 import Icon from '../Icon.jsx';
 
 /** An event in a list. With large text the date moves above the title, which needs the width. */
-const EventCard = ({ event, detail, badges, caption, isDimmed = false, onPress }) => {
+const EventCard = ({
+  event,
+  detail,
+  badges,
+  caption,
+  isNew = false,
+  isDimmed = false,
+  onPress,
+}) => {
   const { isLargeText } = useLayoutSize();
   const start = toClubWallClock(event.startsAt);
   const dateColor = isDimmed ? 'inkMuted' : 'accent';
@@ -41,6 +49,7 @@ const EventCard = ({ event, detail, badges, caption, isDimmed = false, onPress }
           {[start.format('HH:mm'), detail].filter(Boolean).join(' · ')}
         </AppText>
         <View style={[layoutStyles.wrappingRow, styles.status]}>
+          {isNew && <Badge label="New" tone="accent" icon="star-four-points" />}
           {badges.map((badge) => (
             <Badge key={badge.label} {...badge} />
           ))}
@@ -61,6 +70,7 @@ EventCard.propTypes = {
   detail: PropTypes.string,
   badges: PropTypes.arrayOf(PropTypes.shape(Badge.propTypes)).isRequired,
   caption: PropTypes.string,
+  isNew: PropTypes.bool,
   isDimmed: PropTypes.bool,
   onPress: PropTypes.func.isRequired,
 };

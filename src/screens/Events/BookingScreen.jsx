@@ -1,11 +1,33 @@
-import Page from '../../components/Page.jsx';
-import TopBar from '../../components/TopBar.jsx';
+import { useRoute } from '@react-navigation/native';
+import BookingPage from '../../components/Events/BookingPage.jsx';
+import SignInGate from '../../components/Profile/SignInGate.jsx';
+import RecordGate from '../../components/RecordGate.jsx';
+import useBookings from '../../hooks/events/useBookings.js';
 
-// TODO: build this screen.
-const BookingScreen = () => (
-  <Page>
-    <TopBar title="Booking" />
-  </Page>
-);
+const MISSING_STATE = {
+  title: "Couldn't find that booking",
+  message: 'It may have been made with another e-mail address.',
+};
+
+const BookingScreen = () => {
+  const { bookingId } = useRoute().params;
+  const query = useBookings();
+  const booking = query.data?.find(({ id }) => id === bookingId);
+  return (
+    <SignInGate barTitle="Booking">
+      {booking ? (
+        <BookingPage query={query} booking={booking} />
+      ) : (
+        <RecordGate
+          barTitle="Booking"
+          query={query}
+          subject="your booking"
+          illustration="club"
+          missingState={MISSING_STATE}
+        />
+      )}
+    </SignInGate>
+  );
+};
 
 export default BookingScreen;

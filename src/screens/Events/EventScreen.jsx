@@ -1,11 +1,27 @@
-import Page from '../../components/Page.jsx';
-import TopBar from '../../components/TopBar.jsx';
+import { useRoute } from '@react-navigation/native';
+import EventPage from '../../components/Events/EventPage.jsx';
+import RecordGate from '../../components/RecordGate.jsx';
+import useEvent from '../../hooks/events/useEvent.js';
 
-// TODO: build this screen.
-const EventScreen = () => (
-  <Page>
-    <TopBar title="Event" />
-  </Page>
-);
+const MISSING_STATE = {
+  title: "This event isn't listed",
+  message: "It may have ended. Go back to see what's on.",
+};
+
+const EventScreen = () => {
+  const { eventId } = useRoute().params;
+  const { query, event, booking } = useEvent(eventId);
+  if (event) return <EventPage key={eventId} query={query} event={event} booking={booking} />;
+  return (
+    <RecordGate
+      barTitle="Event"
+      query={query}
+      subject="this event"
+      illustration="club"
+      skeletonLayout="picture"
+      missingState={MISSING_STATE}
+    />
+  );
+};
 
 export default EventScreen;

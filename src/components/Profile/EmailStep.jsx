@@ -1,0 +1,35 @@
+import PropTypes from 'prop-types';
+import { useWatch } from 'react-hook-form';
+import { SIGN_IN_CODE } from '../../../common/limits.js';
+import useProfile from '../../hooks/profile/useProfile.js';
+import ActionButton from '../ActionButton.jsx';
+import AppText from '../AppText.jsx';
+import FailureNotice from '../Events/FailureNotice.jsx';
+import EmailField from './EmailField.jsx';
+
+const EmailStep = ({ signIn }) => {
+  const { email: draftEmail } = useProfile().profile;
+  const typedEmail = useWatch({ control: signIn.control, name: 'email' });
+  const isOtherGuest = draftEmail !== '' && typedEmail.trim().toLowerCase() !== draftEmail;
+  const warning = `Signing in with this address removes the details saved here for ${draftEmail}.`;
+  return (
+    <>
+      <AppText color="inkSecondary">
+        {`The club will e-mail you a ${SIGN_IN_CODE.length}-digit code. There's no password.`}
+      </AppText>
+      <EmailField
+        control={signIn.control}
+        hint={isOtherGuest ? warning : undefined}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={signIn.submitStep}
+      />
+      <FailureNotice />
+      <ActionButton label="Send code" isBusy={signIn.isBusy} onPress={signIn.submitStep} />
+    </>
+  );
+};
+
+EmailStep.propTypes = { signIn: PropTypes.object.isRequired };
+
+export default EmailStep;

@@ -1,0 +1,51 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { getBookingOffer } from '../../helpers/bookingOffer.helper.js';
+import { bookingFormSchema } from '../../helpers/guestForms.schema.js';
+import useGuest from '../profile/useGuest.js';
+import useGuestStores from '../profile/useGuestStores.js';
+import useServiceAction from '../profile/useServiceAction.js';
+import useSignIn from '../profile/useSignIn.js';
+
+/** Party size, note and the request to book `event`, with sign-in on the way when it is needed. */
+const useBookingForm = (event, now) => {
+  const { bookingsStore } = useGuestStores();
+  const attempt = useGuest().attempts.find(({ eventId }) => eventId === event.id);
+  const signIn = useSignIn();
+  const { runAction: sendRequest, failure } = useServiceAction(bookingsStore.submitBooking);
+  const { control, handleSubmit, setValue } = useForm({
+    resolver: zodResolver(bookingFormSchema),
+    mode: 'onChange',
+    defaultValues: {
+      partySize: attempt?.partySize ?? 1,
+      isWaitingList: attempt?.isWaitingList ?? false,
+      note: attempt?.note ?? '',
+    },
+  });
+  const choice = useWatch({ control });
+  const offer = getBookingOffer(event, choice, now);
+
+  function submitOffer({ note }) {
+    const { partySize, isWaitingList } = offer;
+    const request = { eventId: event.id, eventTitle: event.title, partySize, isWaitingList, note };
+    Keyboard.dismiss();
+    signIn.requireSignIn(() => sendRequest(request));
+  }
+
+  const note = choice.note.trim();
+  return {
+    control,
+    offer,
+    attempt,
+    signIn,
+    refusal: failure,
+    hasUnsavedNote: note !== '' && note !== attempt?.note,
+    setPartySize: (partySize) => setValue('partySize', partySize),
+    setIsWaitingList: (isWaitingList) => setValue('isWaitingList', isWaitingList),
+    submitForm: () => handleSubmit(submitOffer)(),
+    retryAttempt: () => signIn.requireSignIn(() => sendRequest(attempt)),
+  };
+};
+
+export default useBookingForm;

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { buildCalendarEntry } from '../../helpers/booking.helper.js';
+import useCapabilities from '../useCapabilities.js';
+import useClubContent from '../useClubContent.js';
+import useToast from '../useToast.js';
+
+const useCalendarEntry = (booking) => {
+  const { calendar } = useCapabilities();
+  const club = useClubContent('club').data;
+  const { showError, showSuccess } = useToast();
+  const [isDenied, setIsDenied] = useState(false);
+
+  async function addToCalendar() {
+    try {
+      const result = await calendar.addEvent(buildCalendarEntry(booking, club));
+      setIsDenied(result === 'denied');
+      if (result === 'saved') showSuccess('Added to your calendar');
+    } catch {
+      showError("Couldn't open a calendar on this phone");
+    }
+  }
+
+  return { addToCalendar, isDenied, dismissDenial: () => setIsDenied(false) };
+};
+
+export default useCalendarEntry;
