@@ -53,7 +53,7 @@ export function createAccounts({ clock, onCode }) {
       throw createProblem('code_invalid');
     }
 
-    issued.guessesLeft = 0;
+    codesByEmail.delete(email);
     if (!profilesByEmail.has(email)) profilesByEmail.set(email, createProfile(email));
     const token = createRandomId();
     profilesByToken.set(token, profilesByEmail.get(email));

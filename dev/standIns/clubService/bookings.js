@@ -12,6 +12,9 @@ import { createRandomId, createRandomText } from './randomText.js';
 
 const REFERENCE_ALPHABET = 'ACDEFHJKMNPRTVWXY3479';
 
+const createReference = () =>
+  `${createRandomText(REFERENCE_ALPHABET, 4)}-${createRandomText(REFERENCE_ALPHABET, 4)}`;
+
 const countPlacesHeld = (booking) => (booking.status === 'confirmed' ? booking.partySize : 0);
 
 function assertAllowed(refusal, { placesLeft }) {
@@ -69,10 +72,17 @@ export function createBookings({ content, clock }) {
     return toBookingRecord(booking);
   }
 
-  /** `status` is `confirmed` for a booking and `pending` for a place on the waiting list. */
-  function addBooking(userId, { eventId, partySize, note = '', idempotencyKey = null }, status) {
+  /** With `request.acceptsWaiting`, a party that does not fit joins the waiting list. */
+  function addBooking(userId, request) {
+    const {
+      eventId,
+      partySize,
+      note = '',
+      idempotencyKey = null,
+      acceptsWaiting = false,
+    } = request;
     const guestBookings = getGuestBookings(userId);
-    const requestFingerprint = JSON.stringify([eventId, partySize, note, status]);
+    const requestFingerprint = JSON.stringify([eventId, partySize, note, acceptsWaiting]);
     const original =
       idempotencyKey && guestBookings.find((booking) => booking.idempotencyKey === idempotencyKey);
     if (original?.requestFingerprint === requestFingerprint) return toBookingRecord(original);
@@ -81,8 +91,12 @@ export function createBookings({ content, clock }) {
     const event = getEvent(eventId);
     const live = guestBookings.filter(isLiveBooking).find((booking) => booking.eventId === eventId);
     if (live) throw createProblem('already_booked', { bookingId: live.id });
-    const findRefusal = status === 'pending' ? findWaitingListRefusal : findBookingRefusal;
-    assertAllowed(findRefusal(event, partySize, clock.now()), event);
+    const refusal = findBookingRefusal(event, partySize, clock.now());
+    const isWaiting = acceptsWaiting && refusal !== null;
+    assertAllowed(
+      isWaiting ? findWaitingListRefusal(event, partySize, clock.now()) : refusal,
+      event,
+    );
 
     const booking = {
       id: createRandomId(),
@@ -90,13 +104,13 @@ export function createBookings({ content, clock }) {
       userId,
       partySize,
       note,
-      reference: createRandomText(REFERENCE_ALPHABET, 6),
+      reference: createReference(),
       createdAt: new Date(clock.now()).toISOString(),
       idempotencyKey,
       requestFingerprint,
     };
     bookings.push(booking);
-    return updateBooking(booking, { status });
+    return updateBooking(booking, { status: isWaiting ? 'pending' : 'confirmed' });
   }
 
   function changeBooking(userId, bookingId, changes) {
@@ -121,7 +135,7 @@ export function createBookings({ content, clock }) {
     cancelBooking,
     listEvents: () =>
       content.events.filter(({ endsAt }) => Date.parse(endsAt) > clock.now()).map(toEventRecord),
-    listBookings: (userId) => getGuestBookings(userId).map(toBookingRecord),
+    listBookings: (userId) => getGuestBookings(userId).map(toBookingRecord).reverse(),
     cancelGuestBookings: (userId) =>
       getGuestBookings(userId).forEach((booking) =>
         updateBooking(booking, { status: 'cancelled' }),

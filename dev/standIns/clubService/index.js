@@ -27,8 +27,9 @@ export function createClubServiceStandIn({ content, clock, mediaOrigin = '', onC
       accounts.deleteProfile(token);
     },
     getBookings: (token) => bookings.listBookings(getUserId(token)),
-    createBooking: (token, request) => bookings.addBooking(getUserId(token), request, 'confirmed'),
-    joinWaitingList: (token, request) => bookings.addBooking(getUserId(token), request, 'pending'),
+    createBooking: (token, request) => bookings.addBooking(getUserId(token), request),
+    joinWaitingList: (token, request) =>
+      bookings.addBooking(getUserId(token), { ...request, acceptsWaiting: true }),
     changeBooking: (token, bookingId, changes) =>
       bookings.changeBooking(getUserId(token), bookingId, changes),
     cancelBooking: (token, bookingId) => bookings.cancelBooking(getUserId(token), bookingId),

@@ -24,7 +24,7 @@ import EventFacts from './EventFacts.jsx';
 const EventPage = ({ query, event, booking }) => {
   const navigation = useNavigation();
   const now = useNow();
-  const form = useBookingForm(event, now);
+  const form = useBookingForm(event, booking, now);
   useConfirmationRedirect(form.attempt, booking);
   const isUnconfirmed = !booking && form.attempt?.status === 'unconfirmed';
   const isFormShown = !booking && !isUnconfirmed && form.offer !== null;

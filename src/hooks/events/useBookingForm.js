@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { getBookingOffer } from '../../helpers/bookingOffer.helper.js';
@@ -9,11 +10,11 @@ import useServiceAction from '../profile/useServiceAction.js';
 import useSignIn from '../profile/useSignIn.js';
 
 /** Party size, note and the request to book `event`, with sign-in on the way when it is needed. */
-const useBookingForm = (event, now) => {
+const useBookingForm = (event, booking, now) => {
   const { bookingsStore } = useGuestStores();
   const attempt = useGuest().attempts.find(({ eventId }) => eventId === event.id);
   const signIn = useSignIn();
-  const { runAction: sendRequest, failure } = useServiceAction(bookingsStore.submitBooking);
+  const { runAction, clearFailure, failure } = useServiceAction(bookingsStore.submitBooking);
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(bookingFormSchema),
     mode: 'onChange',
@@ -26,11 +27,17 @@ const useBookingForm = (event, now) => {
   const choice = useWatch({ control });
   const offer = getBookingOffer(event, choice, now);
 
+  // An `already_booked` refusal is out of date once that booking is cancelled.
+  const hasBooking = booking !== undefined;
+  useEffect(() => {
+    if (!hasBooking) clearFailure();
+  }, [clearFailure, hasBooking]);
+
   function submitOffer({ note }) {
     const { partySize, isWaitingList } = offer;
     const request = { eventId: event.id, eventTitle: event.title, partySize, isWaitingList, note };
     Keyboard.dismiss();
-    signIn.requireSignIn(() => sendRequest(request));
+    signIn.requireSignIn(() => runAction(request));
   }
 
   const note = choice.note.trim();
@@ -44,7 +51,7 @@ const useBookingForm = (event, now) => {
     setPartySize: (partySize) => setValue('partySize', partySize),
     setIsWaitingList: (isWaitingList) => setValue('isWaitingList', isWaitingList),
     submitForm: () => handleSubmit(submitOffer)(),
-    retryAttempt: () => signIn.requireSignIn(() => sendRequest(attempt)),
+    retryAttempt: () => signIn.requireSignIn(() => runAction(attempt)),
   };
 };
 

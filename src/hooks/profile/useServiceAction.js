@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { describeFailure } from '../../helpers/refusal.helper.js';
 
 /**
@@ -20,7 +20,8 @@ const useServiceAction = (action) => {
     setIsBusy(false);
   }
 
-  return { runAction, isBusy, failure: error && describeFailure(error) };
+  const clearFailure = useCallback(() => setError(null), []);
+  return { runAction, clearFailure, isBusy, failure: error && describeFailure(error) };
 };
 
 export default useServiceAction;
