@@ -1,4 +1,5 @@
 import { createNetworkStandIn } from '../standIns/network.js';
+import { createNotificationPermissionStandIn } from '../standIns/notificationPermission.js';
 import { createTokenStoreStandIn } from '../standIns/tokenStore.js';
 import { browserCalendar } from './calendar.js';
 import { createBrowserFiles } from './files.js';
@@ -17,6 +18,9 @@ export const createBrowserStandIns = (options, device) => ({
   },
   // With no network interface a browser reports offline, although localhost answers.
   ...(!navigator.onLine && { network: createNetworkStandIn() }),
+  notificationPermission: createNotificationPermissionStandIn({
+    promptResult: options.notificationPermission,
+  }),
   photos: createBrowserPhotos(options, device.photos),
   printer: createBrowserPrinter(options),
   shareSheet: downloadingShareSheet,

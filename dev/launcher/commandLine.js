@@ -5,12 +5,14 @@ import { SetupError } from '../setupError.js';
 const OPTIONS = {
   reset: { type: 'boolean' },
   history: { type: 'boolean' },
+  push: { type: 'boolean' },
   walk: { type: 'string' },
 };
 
 const USAGE = `Options:
   --reset      rebuild the demo club's database
   --history    put two seasons of rounds on the phone
+  --push       use the test PushGateway
   --walk HOLE  simulate walking the course, from hole 1 to ${HOLE_COUNT}`;
 
 export function parseCommandLine(args = process.argv.slice(2)) {

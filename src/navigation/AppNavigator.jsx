@@ -31,6 +31,7 @@ const renderScreenLayout = ({ children }) => (
 );
 
 // With Metro's inline requires, `getComponent` defers each screen's modules until it first opens.
+// `getId` gives each record its own screen, so a link never inherits another record's input.
 const AppNavigator = () => {
   useContentPrefetch();
   return (
@@ -40,10 +41,22 @@ const AppNavigator = () => {
         <Stack.Screen name={ROUTES.PROMOTION} getComponent={() => PromotionScreen} />
         <Stack.Screen name={ROUTES.CLUB} getComponent={() => ClubScreen} />
         <Stack.Screen name={ROUTES.PHOTO_SHARE} getComponent={() => PhotoShareScreen} />
-        <Stack.Screen name={ROUTES.EVENT} getComponent={() => EventScreen} />
-        <Stack.Screen name={ROUTES.BOOKING} getComponent={() => BookingScreen} />
+        <Stack.Screen
+          name={ROUTES.EVENT}
+          getId={({ params }) => params.eventId}
+          getComponent={() => EventScreen}
+        />
+        <Stack.Screen
+          name={ROUTES.BOOKING}
+          getId={({ params }) => params.bookingId}
+          getComponent={() => BookingScreen}
+        />
         <Stack.Screen name={ROUTES.MY_BOOKINGS} getComponent={() => MyBookingsScreen} />
-        <Stack.Screen name={ROUTES.MENU} getComponent={() => MenuScreen} />
+        <Stack.Screen
+          name={ROUTES.MENU}
+          getId={({ params }) => params.restaurantId}
+          getComponent={() => MenuScreen}
+        />
         <Stack.Screen name={ROUTES.HOLE_GUIDE} getComponent={() => HoleGuideScreen} />
         <Stack.Screen name={ROUTES.PRO_TIPS} getComponent={() => ProTipsScreen} />
         <Stack.Screen name={ROUTES.SEASON_STATS} getComponent={() => SeasonStatsScreen} />

@@ -9,8 +9,8 @@ export const fonts = {
 const defineText = (fontFamily, fontSize, lineHeight) => ({ fontFamily, fontSize, lineHeight });
 
 export const typography = {
-  title: defineText(fonts.serif, 28, 34),
-  titleSmall: defineText(fonts.serif, 22, 28),
+  title: { ...defineText(fonts.serif, 28, 34), letterSpacing: -0.5 },
+  titleSmall: { ...defineText(fonts.serif, 22, 28), letterSpacing: -0.25 },
   heading: defineText(fonts.semiBold, 18, 24),
   bodyStrong: defineText(fonts.semiBold, 16, 24),
   body: defineText(fonts.regular, 16, 24),

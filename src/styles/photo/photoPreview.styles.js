@@ -6,7 +6,7 @@ export const styles = StyleSheet.create({
   invitation: { gap: spacing.xs, padding: spacing.lg },
   remove: { position: 'absolute', top: spacing.lg, right: spacing.lg },
   sources: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  source: { flexGrow: 1, minWidth: '45%' },
+  source: { flexGrow: 1, minWidth: '48%' },
 
   frame: { padding: spacing.sm, backgroundColor: colors.accent },
   band: { gap: spacing.md, padding: spacing.sm, paddingTop: spacing.md },
