@@ -25,3 +25,22 @@ export const pointPropType = PropTypes.shape({
 });
 
 export const unitPropType = PropTypes.oneOf(['yards', 'metres']);
+
+export const positionPropType = PropTypes.shape({
+  lat: PropTypes.number.isRequired,
+  lng: PropTypes.number.isRequired,
+});
+
+/** The result of measureYardages. */
+export const yardagesPropType = PropTypes.shape({
+  origin: positionPropType.isRequired,
+  isFromPlayer: PropTypes.bool.isRequired,
+  originTeeName: PropTypes.string,
+  hazards: PropTypes.arrayOf(positionPropType).isRequired,
+  measurement: PropTypes.object,
+});
+
+export const tipFilterPropType = PropTypes.oneOfType([
+  PropTypes.oneOf(['all', 'general']),
+  PropTypes.number,
+]);

@@ -3,12 +3,12 @@ export const DISTANCE_STATUSES = {
   asking: {
     icon: 'map-marker-question-outline',
     title: 'Allow location',
-    message: 'It measures your distance to the green and never leaves this phone.',
+    message: 'It never leaves this phone.',
   },
   searching: {
     icon: 'crosshairs',
     title: 'Finding GPS…',
-    message: 'This is quickest under open sky.',
+    message: 'Quickest under open sky.',
   },
   denied: {
     icon: 'map-marker-off-outline',
@@ -31,26 +31,26 @@ export const DISTANCE_STATUSES = {
   unavailable: {
     icon: 'map-marker-alert-outline',
     title: 'GPS unavailable',
-    message: "This phone isn't giving its position just now.",
+    message: "This phone isn't giving a position.",
   },
   weakSignal: {
     icon: 'crosshairs-question',
     title: 'Weak GPS signal',
-    message: 'Too rough to choose a club by. Try open ground.',
+    message: 'Step into the open.',
   },
   signalLost: {
     icon: 'crosshairs-question',
     title: 'GPS signal lost',
-    message: 'Distances return as soon as it does.',
+    message: 'Looking for it again.',
   },
   offCourse: {
     icon: 'map-marker-distance',
     title: 'Not on course',
-    message: "Live distances start when you're near this hole.",
+    message: 'Live distances start near the hole.',
   },
   unmapped: {
     icon: 'map-outline',
     title: 'Hole not mapped',
-    message: "The club hasn't mapped this hole yet.",
+    message: 'Its map and live distances will appear here once the club has added them.',
   },
 };

@@ -9,3 +9,9 @@ export const formatDistance = (yards, unit) =>
 /** For a screen reader: "Centre 152 yd". */
 export const describeDistance = (label, yards, unit) =>
   `${label} ${Number.isFinite(yards) ? formatLength(yards, unit) : 'distance unavailable'}`;
+
+/** Where a result of measureYardages is measured from: "From the yellow tee". */
+export function describeOrigin({ isFromPlayer, originTeeName }) {
+  if (isFromPlayer) return 'From where you stand';
+  return originTeeName ? `From the ${originTeeName} tee` : 'From the tee';
+}

@@ -1,8 +1,6 @@
 export const mapColors = {
   rough: '#C2D29D',
-  roughLight: '#CBD8A6',
-  roughLighter: '#D3DDAF',
-  roughShade: '#B8CB95',
+  contours: ['#B7CA93', '#CBD7A5', '#D4DBAD', '#DCE0B6'],
   tuft: '#93A96F',
   semiRough: '#9DBF82',
   fairway: '#66A868',
@@ -15,6 +13,7 @@ export const mapColors = {
   shore: '#EBD5A2',
   surf: '#F4FAF8',
   shallows: '#9CC8CC',
+  wave: '#B9DADC',
   water: '#6FAAB4',
   tree: '#3F7D55',
   treeLight: '#569465',

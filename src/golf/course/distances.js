@@ -1,9 +1,8 @@
-import { createLocalProjection, measureYards, METRES_PER_YARD } from '../../../common/geometry.js';
+import { measureYards, METRES_PER_YARD } from '../../../common/geometry.js';
 
 const OFF_COURSE_YARDS = 1000;
 // A larger error is more than two clubs.
 const MAX_ERROR_YARDS = 30;
-const GREENSIDE_YARDS = 50;
 
 const STATUS_BY_ACCESS = {
   undetermined: 'asking',
@@ -38,19 +37,3 @@ export const measureGreen = (position, green) => ({
   centre: measureYards(position, green.centre),
   back: measureYards(position, green.back),
 });
-
-/** Whether `hazard` is in front of a player at `position` who faces the green, and in play. */
-export function isHazardAhead(hazard, position, green) {
-  const { toPoint } = createLocalProjection(position);
-  const hazardVector = toPoint(hazard);
-  const greenVector = toPoint(green.centre);
-  const isInFront = hazardVector.x * greenVector.x + hazardVector.y * greenVector.y > 0;
-  const rangeYards = Math.max(GREENSIDE_YARDS, measureYards(position, green.centre));
-  return isInFront && measureYards(hazard, green.centre) <= rangeYards;
-}
-
-/** Each hazard with its `yards` from `position` and its index as `id`, nearest first. */
-export const measureHazards = (position, hazards) =>
-  hazards
-    .map((hazard, index) => ({ ...hazard, id: index, yards: measureYards(position, hazard) }))
-    .sort((first, second) => first.yards - second.yards);

@@ -6,6 +6,7 @@ import {
   measureDistanceToArea,
   measureDistanceToLine,
   measureLine,
+  measureOffsetFromLine,
 } from './plane.js';
 import {
   sketchBunker,
@@ -19,7 +20,7 @@ import {
 
 // A hazard point this close to an outline of its kind refers to that outline.
 const OUTLINE_MATCH_METRES = { bunker: 10, water: 30 };
-const HOLE_CORRIDOR_METRES = 90;
+const CENTRE_LINE_METRES = 6;
 
 function projectOutlines(outlines, frame) {
   const projectLine = (line) => line.map(([lng, lat]) => frame.toPoint({ lat, lng }));
@@ -33,6 +34,12 @@ function projectOutlines(outlines, frame) {
     water: projectLines('water'),
     streams: projectLines('streams'),
   };
+}
+
+function findSide(point, lineOfPlay) {
+  const offset = measureOffsetFromLine(point, lineOfPlay);
+  if (Math.abs(offset) <= CENTRE_LINE_METRES) return 'centre';
+  return offset > 0 ? 'right' : 'left';
 }
 
 function hasOutline({ kind, point }, { bunkers, water, streams }) {
@@ -77,10 +84,10 @@ export function buildHoleLayout(hole) {
   const isLineOutlined = outlines.lineOfPlay.length > 1;
   const lineOfPlay = isLineOutlined ? outlines.lineOfPlay : sketchLineOfPlay(hole, tee, green);
   const teeMarkers = locateTeeMarkers(hole.lengthsByTee, lineOfPlay, isLineOutlined);
-  const hazards = hole.hazards.map((hazard) => ({
-    kind: classifyHazard(hazard.name).kind,
-    point: frame.toPoint(hazard),
-  }));
+  const hazards = hole.hazards.map((hazard) => {
+    const point = frame.toPoint(hazard);
+    return { kind: classifyHazard(hazard.name).kind, point, side: findSide(point, lineOfPlay) };
+  });
 
   const listPointsToSketch = (kind) =>
     hazards
@@ -107,7 +114,3 @@ export function buildHoleLayout(hole) {
     streams: [...outlines.streams, ...listPointsToSketch('stream').map(sketchStream)],
   };
 }
-
-/** False for a player who is elsewhere on the course and only browsing this hole. */
-export const isOnHole = (position, { frame, lineOfPlay }) =>
-  measureDistanceToLine(frame.toPoint(position), lineOfPlay) <= HOLE_CORRIDOR_METRES;

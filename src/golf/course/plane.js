@@ -51,6 +51,16 @@ function measureDistanceToSegment(point, [start, end]) {
 export const measureDistanceToLine = (point, line) =>
   Math.min(...listSegments(line).map((segment) => measureDistanceToSegment(point, segment)));
 
+/** Perpendicular distance from the nearest segment of `line`: positive to its right, with y down. */
+export function measureOffsetFromLine(point, line) {
+  const [[start, end]] = listSegments(line).sort(
+    (first, second) =>
+      measureDistanceToSegment(point, first) - measureDistanceToSegment(point, second),
+  );
+  const angle = measureAngle(start, point) - measureAngle(start, end);
+  return measureDistance(start, point) * Math.sin(angle);
+}
+
 export const closeRing = (ring) => [...ring, ring[0]];
 
 /** Ray casting. */

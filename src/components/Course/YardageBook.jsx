@@ -1,0 +1,62 @@
+import PropTypes from 'prop-types';
+import { View } from 'react-native';
+import { holePropType, unitPropType } from '../../constants/coursePropTypes.constants.js';
+import { formatLength } from '../../helpers/length.helper.js';
+import useYardageBook from '../../hooks/course/useYardageBook.js';
+import { styles } from '../../styles/course/holeGuide.styles.js';
+import Footnote from '../Footnote.jsx';
+import DistancePanel from './DistancePanel.jsx';
+import HazardList from './HazardList.jsx';
+import HoleMap from './map/HoleMap.jsx';
+
+/** The live part of the guide. `children` sit under the map and do not render with the GPS tick. */
+const YardageBook = ({ hole, teeName, unit, children }) => {
+  const book = useYardageBook(hole, teeName);
+  const panel = (
+    <DistancePanel
+      status={book.status}
+      yards={book.yards}
+      pinYards={book.pinYards}
+      unit={unit}
+      onOpenSettings={book.openSettings}
+    />
+  );
+  return (
+    <>
+      <View style={styles.fullBleed}>
+        <HoleMap
+          key={hole.number}
+          holeNumber={hole.number}
+          layout={book.layout}
+          yardages={book.yardages}
+          pin={book.pin}
+          unit={unit}
+          panel={panel}
+          onChangeTarget={book.changeTarget}
+        />
+      </View>
+      {children}
+      <HazardList yardages={book.yardages} unit={unit} />
+      {book.pin && (
+        <Footnote icon="flag-variant-outline">
+          {`Today's pin is ${formatLength(book.pinDepthYards, unit)} from the front of the green.`}
+        </Footnote>
+      )}
+      <Footnote icon="gesture-tap">Tap the map to measure to any spot.</Footnote>
+      {book.layout.isFairwaySketched && (
+        <Footnote>
+          The fairway is a sketch. The tee, green and hazards are placed to scale.
+        </Footnote>
+      )}
+    </>
+  );
+};
+
+YardageBook.propTypes = {
+  hole: holePropType.isRequired,
+  teeName: PropTypes.string,
+  unit: unitPropType.isRequired,
+  children: PropTypes.node,
+};
+
+export default YardageBook;

@@ -1,0 +1,24 @@
+import PropTypes from 'prop-types';
+import { G, Path } from 'react-native-svg';
+import { teeColors } from '../../../theme/index.js';
+import { mapColors } from '../../../theme/mapColors.js';
+
+const GreenAndTeeLayer = ({ greenPath, collarWidth, teePath, teeMarkers }) => (
+  <G>
+    <Path d={greenPath} stroke={mapColors.collar} strokeWidth={2 * collarWidth} />
+    <Path d={greenPath} fill={mapColors.green} />
+    <Path d={teePath} fill={mapColors.teeBox} stroke={mapColors.teeBox} strokeWidth={5} />
+    {teeMarkers.map(({ teeName, path }) => (
+      <Path key={teeName} d={path} fill={teeColors[teeName.toLowerCase()] ?? teeColors.silver} />
+    ))}
+  </G>
+);
+
+GreenAndTeeLayer.propTypes = {
+  greenPath: PropTypes.string.isRequired,
+  collarWidth: PropTypes.number.isRequired,
+  teePath: PropTypes.string.isRequired,
+  teeMarkers: PropTypes.arrayOf(PropTypes.object).isRequired,
+};
+
+export default GreenAndTeeLayer;

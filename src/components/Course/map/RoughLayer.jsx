@@ -1,0 +1,32 @@
+import PropTypes from 'prop-types';
+import { G, Path } from 'react-native-svg';
+import { mapColors } from '../../../theme/mapColors.js';
+
+const RoughLayer = ({
+  contourPaths,
+  tuftPath,
+  corridorPath,
+  corridorWidth,
+  mownPath,
+  semiRoughWidth,
+}) => (
+  <G>
+    {mapColors.contours.map((color, level) => (
+      <Path key={color} d={contourPaths[level]} fill={color} />
+    ))}
+    <Path d={tuftPath} stroke={mapColors.tuft} strokeWidth={1.1} />
+    <Path d={corridorPath} stroke={mapColors.semiRough} strokeWidth={corridorWidth} />
+    <Path d={mownPath} stroke={mapColors.semiRough} strokeWidth={2 * semiRoughWidth} />
+  </G>
+);
+
+RoughLayer.propTypes = {
+  contourPaths: PropTypes.arrayOf(PropTypes.string).isRequired,
+  tuftPath: PropTypes.string.isRequired,
+  corridorPath: PropTypes.string.isRequired,
+  corridorWidth: PropTypes.number.isRequired,
+  mownPath: PropTypes.string.isRequired,
+  semiRoughWidth: PropTypes.number.isRequired,
+};
+
+export default RoughLayer;

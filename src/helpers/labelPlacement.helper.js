@@ -1,0 +1,94 @@
+import {
+  doBoxesOverlap,
+  getBoxCentre,
+  isInsideBox,
+  measureDistance,
+  padBox,
+  sampleLine,
+} from '../golf/course/plane.js';
+
+// In screen points.
+const LABEL_GAP = 3;
+const ANCHOR_CLEARANCE = 8;
+const HORIZONTAL_OFFSETS = [-24, -8, 4, 14, 24, 40, 62];
+const VERTICAL_OFFSETS = [0, -12, 12, -24, 24, -40, 40, -58, 58];
+
+// In points of leader length.
+const COSTS = { coveredMarker: 30, compactWidth: 35, coveredLine: 50, wrongSide: 60, crossing: 80 };
+
+const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
+
+const containsAny = (box, points) => points.some((point) => isInsideBox(point, box));
+
+const sampleLeader = (leader) => sampleLine(leader, 6);
+
+/** Boxes of one size on both sides of `anchor`, kept within `bounds`, each with its leader line. */
+function listCandidates(anchor, { width, height }, bounds) {
+  const radius = height / 2;
+  const leftEdges = HORIZONTAL_OFFSETS.flatMap((offset) => [offset, -offset - width]).map(
+    (offset) => clampValue(anchor.x + offset, bounds.left, bounds.left + bounds.width - width),
+  );
+  const topEdges = VERTICAL_OFFSETS.map((offset) =>
+    clampValue(anchor.y + offset - radius, bounds.top, bounds.top + bounds.height - height),
+  );
+  return leftEdges.flatMap((left) =>
+    topEdges.map((top) => ({
+      box: { left, top, width, height },
+      leader: [
+        anchor,
+        { x: clampValue(anchor.x, left + radius, left + width - radius), y: top + radius },
+      ],
+    })),
+  );
+}
+
+function isFree({ box }, { obstacles, anchors, placedLabels }) {
+  const paddedBox = padBox(box, LABEL_GAP);
+  return (
+    !obstacles.some((obstacle) => doBoxesOverlap(paddedBox, obstacle)) &&
+    !placedLabels.some((label) => doBoxesOverlap(paddedBox, label.box)) &&
+    !containsAny(padBox(box, ANCHOR_CLEARANCE), anchors)
+  );
+}
+
+function computeCost({ box, leader }, label, scene) {
+  const leaderPoints = sampleLeader(leader);
+  const oppositeSide = getBoxCentre(box).x < label.anchor.x ? 'right' : 'left';
+  let cost = measureDistance(...leader);
+  if (box.width < label.width) cost += COSTS.compactWidth;
+  if (label.side === oppositeSide) cost += COSTS.wrongSide;
+  if (containsAny(padBox(box, scene.markerRadius), scene.anchors)) cost += COSTS.coveredMarker;
+  if (containsAny(padBox(box, scene.lineClearance), scene.linePoints)) cost += COSTS.coveredLine;
+  if (containsAny(box, scene.leaderPoints)) cost += COSTS.crossing;
+  if (scene.placedLabels.some((other) => containsAny(other.box, leaderPoints)))
+    cost += COSTS.crossing;
+  return cost;
+}
+
+function findBestCandidate(label, scene) {
+  const { anchor, height } = label;
+  const [best] = [...new Set([label.width, label.compactWidth])]
+    .flatMap((width) => listCandidates(anchor, { width, height }, scene.bounds))
+    .filter((candidate) => isFree(candidate, scene))
+    .map((candidate) => ({ candidate, cost: computeCost(candidate, label, scene) }))
+    .sort((first, second) => first.cost - second.cost);
+  return best?.candidate;
+}
+
+/**
+ * Gives each label (`{ anchor, side, width, compactWidth, height }`), in order of priority, a `box`
+ * inside `map.bounds` and a `leader` line. No box touches another, one of `map.obstacles` or any
+ * label's anchor; a label that has no such position is left out.
+ */
+export function placeLabels(labels, map) {
+  const visibleLabels = labels.filter(({ anchor }) => isInsideBox(anchor, map.bounds));
+  const anchors = visibleLabels.map(({ anchor }) => anchor);
+  const scene = { ...map, anchors, placedLabels: [], leaderPoints: [] };
+  for (const label of visibleLabels) {
+    const candidate = findBestCandidate(label, scene);
+    if (!candidate) continue;
+    scene.placedLabels.push({ ...label, ...candidate });
+    scene.leaderPoints.push(...sampleLeader(candidate.leader));
+  }
+  return scene.placedLabels;
+}
