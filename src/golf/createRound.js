@@ -1,20 +1,24 @@
 import { ROUND_VERSION } from './constants.js';
+import { getHoleFigures, listTeeNames } from './course/courseCard.js';
 
 /** The `{ courseRating, slopeRating }` that `club` has published for these holes, or null. */
-export function findRating(club, teeName, holeSet) {
+function findRating(club, teeName, holeSet) {
   const tee = club.tees.find(({ name }) => name === teeName);
   const rating = { all: tee, front: tee?.frontNine, back: tee?.backNine }[holeSet];
   if (!rating?.courseRating || !rating.slopeRating) return null;
   return { courseRating: rating.courseRating, slopeRating: rating.slopeRating };
 }
 
-const copyTee = (name, holeSet, { club, holes }) => ({
-  name,
-  pars: holes.map((hole) => hole.parsByTee?.[name] ?? hole.par),
-  strokeIndexes: holes.map((hole) => hole.strokeIndexesByTee?.[name] ?? hole.strokeIndex),
-  yards: holes.map((hole) => hole.lengthsByTee[name] ?? null),
-  rating: findRating(club, name, holeSet),
-});
+function copyTee(name, holeSet, course) {
+  const holes = course.holes.map((hole) => getHoleFigures(hole, name));
+  return {
+    name,
+    pars: holes.map((hole) => hole.par),
+    strokeIndexes: holes.map((hole) => hole.strokeIndex),
+    yards: holes.map((hole) => hole.yards),
+    rating: findRating(course.club, name, holeSet),
+  };
+}
 
 /**
  * A new round record. `course` is `{ club, holes }` as published, holes 1 to 18 in order; the round
@@ -24,11 +28,12 @@ const copyTee = (name, holeSet, { club, holes }) => ({
 export function createRound(setup, course) {
   const { id, createdAt, date, format, holeSet, startHole, options } = setup;
   const isMatch = format === 'match';
+  const publishedTeeNames = listTeeNames(course.holes);
   const players = setup.players.map((player, index) => ({
     id: `p${index + 1}`,
     name: player.name,
     handicapIndex: player.handicapIndex,
-    tee: player.tee ?? setup.tee,
+    tee: publishedTeeNames.includes(player.tee) ? player.tee : setup.tee,
     side: isMatch ? player.side : null,
     isOwner: player.isOwner,
     strokes: {},

@@ -1,11 +1,14 @@
-import Page from '../../components/Page.jsx';
-import TopBar from '../../components/TopBar.jsx';
+import { useRoute } from '@react-navigation/native';
+import RoundGate from '../../components/Round/RoundGate.jsx';
+import RoundSummary from '../../components/Round/RoundSummary.jsx';
 
-// TODO: build this screen.
-const RoundSummaryScreen = () => (
-  <Page>
-    <TopBar title="RoundSummary" />
-  </Page>
-);
+const RoundSummaryScreen = () => {
+  const { roundId } = useRoute().params;
+  return (
+    <RoundGate roundId={roundId} roundStatus="finished" barTitle="Round summary">
+      {(round) => <RoundSummary round={round} />}
+    </RoundGate>
+  );
+};
 
 export default RoundSummaryScreen;

@@ -1,11 +1,15 @@
-import Page from '../../components/Page.jsx';
-import TopBar from '../../components/TopBar.jsx';
+import { useRoute } from '@react-navigation/native';
+import RoundGate from '../../components/Round/RoundGate.jsx';
+import Scorecard from '../../components/Round/Scorecard.jsx';
 
-// TODO: build this screen.
-const ScorecardScreen = () => (
-  <Page>
-    <TopBar title="Scorecard" />
-  </Page>
-);
+const ScorecardScreen = () => {
+  const { roundId, view } = useRoute().params;
+  const initialView = view === 'card' ? 'card' : 'hole';
+  return (
+    <RoundGate roundId={roundId} roundStatus="inProgress" barTitle="Scorecard">
+      {(round) => <Scorecard key={round.id} round={round} initialView={initialView} />}
+    </RoundGate>
+  );
+};
 
 export default ScorecardScreen;

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { roundPropType } from '../../constants/round.constants.js';
+import { ROUTES } from '../../constants/routes.constants.js';
+import { FORMAT_NAMES } from '../../golf/index.js';
+import { describeStanding } from '../../helpers/roundStanding.helper.js';
+import { formatRoundDate, joinDetails } from '../../helpers/roundText.helper.js';
+import useClubToday from '../../hooks/round/useClubToday.js';
+import useClubContent from '../../hooks/useClubContent.js';
+import useLayoutSize from '../../hooks/useLayoutSize.js';
+import { layoutStyles } from '../../styles/layout.styles.js';
+import { styles } from '../../styles/round/resumeRoundCard.styles.js';
+import AppText from '../AppText.jsx';
+import HoleThumbnail from '../Course/HoleThumbnail.jsx';
+import Icon from '../Icon.jsx';
+import Touchable from '../Touchable.jsx';
+
+const THUMBNAIL_SIZE = 64;
+
+const ResumeRoundCard = ({ round }) => {
+  const navigation = useNavigation();
+  const { isLargeText, isNarrow } = useLayoutSize();
+  const today = useClubToday();
+  const hole = useClubContent('holes').data?.find(({ number }) => number === round.currentHole);
+  const eyebrow = joinDetails([
+    round.date !== today && formatRoundDate(round.date, 'D MMM'),
+    `Hole ${round.currentHole}`,
+    FORMAT_NAMES[round.format],
+  ]);
+  return (
+    <Touchable
+      onPress={() => navigation.navigate(ROUTES.SCORECARD, { roundId: round.id })}
+      style={styles.card}
+    >
+      {hole && !isLargeText && !isNarrow && <HoleThumbnail hole={hole} size={THUMBNAIL_SIZE} />}
+      <View style={layoutStyles.fill}>
+        <AppText variant="label" color="onAccentSoft">
+          {eyebrow}
+        </AppText>
+        <AppText variant="titleSmall" color="onAccent">
+          Resume round
+        </AppText>
+        <AppText variant="small" color="onAccentSoft">
+          {describeStanding(round)}
+        </AppText>
+      </View>
+      <View style={styles.arrow}>
+        <Icon name="arrow-right" size={24} color="accent" />
+      </View>
+    </Touchable>
+  );
+};
+
+ResumeRoundCard.propTypes = { round: roundPropType.isRequired };
+
+export default ResumeRoundCard;

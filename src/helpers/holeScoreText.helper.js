@@ -1,0 +1,37 @@
+import { getScoreName } from '../golf/index.js';
+import { formatPoints, joinDetails } from './roundText.helper.js';
+import { formatCount } from './text.helper.js';
+
+export function describeStrokesReceived(strokeCount) {
+  if (strokeCount === 0) return 'No shot here';
+  return `${strokeCount > 0 ? 'Gets' : 'Gives'} ${formatCount(Math.abs(strokeCount), 'shot')}`;
+}
+
+/** What a screen reader announces for a score. */
+export function describeStrokes({ isPlayed, isPickUp, strokes }) {
+  if (!isPlayed) return 'no score';
+  return isPickUp ? 'picked up' : formatCount(strokes, 'stroke');
+}
+
+/**
+ * The two lines beside a stepper. Off the lowest handicap the match's net differs from the net that
+ * earns points, so the hole shows only the one that decides it.
+ */
+export function describeHoleScore(hole, { isOffLowest }) {
+  if (!hole.isPlayed) {
+    return { headline: 'Tap for par', detail: describeStrokesReceived(hole.matchStrokes) };
+  }
+  if (hole.isPickUp) {
+    return { headline: isOffLowest ? 'No net' : formatPoints(0), detail: 'Picked up' };
+  }
+  const scoreName = getScoreName(hole.strokes, hole.par);
+  if (isOffLowest) return { headline: `Net ${hole.matchNet}`, detail: scoreName };
+  return { headline: formatPoints(hole.points), detail: `${scoreName}, net ${hole.net}` };
+}
+
+/** "32 · net 25 · 16 pts", or an empty string before the first score. */
+export function describeRunningTotals({ holesPlayed, gross, net, points }) {
+  if (holesPlayed === 0) return '';
+  const strokeTotals = gross === null ? ['NR'] : [String(gross), `net ${net}`];
+  return joinDetails([...strokeTotals, formatPoints(points)]);
+}

@@ -1,0 +1,78 @@
+import { getScoreType } from '../../golf/index.js';
+import {
+  listCourseRows,
+  listLengthRows,
+  listMatchRows,
+  listNines,
+  listPlayerRows,
+} from '../cardTable.helper.js';
+import { html } from './markup.helper.js';
+
+// Above this many rows, as with several tees, the rows tighten to keep the card on one page.
+const MAX_SPACIOUS_ROW_COUNT = 13;
+
+const TOTAL_COLUMNS = [
+  { key: 'total', label: 'Total' },
+  { key: 'net', label: 'Net' },
+];
+
+export const renderMark = (toPar, text) =>
+  html`<span class="mark ${getScoreType(toPar)}">${text}</span>`;
+
+function renderScore({ isPlayed, isPickUp, strokes, toPar, matchStrokes }) {
+  const dotClass = matchStrokes > 0 ? 'dot received' : 'dot';
+  const dots = Array.from(
+    { length: Math.abs(matchStrokes) },
+    () => html`<i class="${dotClass}"></i>`,
+  );
+  const score = isPickUp ? '–' : isPlayed && renderMark(toPar, strokes);
+  return html`<div class="dots">${dots}</div>
+    ${score}`;
+}
+
+function renderCell(row, hole) {
+  const cell = row.cells[hole];
+  if (row.kind === 'strokes') return renderScore(cell);
+  if (row.kind === 'match') {
+    return cell && html`<span class="standing leader-${cell.leader ?? 'none'}">${cell.text}</span>`;
+  }
+  return cell;
+}
+
+function renderRow(row, columns) {
+  const side = row.card?.side && html`<span class="side">· Side ${row.card.side}</span>`;
+  const cells = columns.map(({ key, hole }) =>
+    hole
+      ? html`<td class="hole">${renderCell(row, hole)}</td>`
+      : html`<td class="total">${row.totals[key]}</td>`,
+  );
+  return html`<tr class="row-${row.kind}">
+    <th>${row.label} ${side}</th>
+    ${cells}
+  </tr>`;
+}
+
+export function renderCardTable(round, distanceUnit) {
+  const rows = [
+    ...listLengthRows(round, distanceUnit),
+    ...listCourseRows(round),
+    ...listPlayerRows(round),
+    ...listMatchRows(round),
+  ];
+  const nineColumns = listNines(round).flatMap(({ key, label, holeNumbers }) => [
+    ...holeNumbers.map((hole) => ({ hole, label: hole })),
+    { key, label },
+  ]);
+  const columns = [...nineColumns, ...TOTAL_COLUMNS];
+  const headings = columns.map(
+    ({ hole, label }) => html`<td class="${hole ? 'hole' : 'total'}">${label}</td>`,
+  );
+  const density = rows.length > MAX_SPACIOUS_ROW_COUNT ? 'dense' : 'spacious';
+  return html`<table class="${density} holes-${round.holeSet}">
+    <tr class="row-heading">
+      <th>Hole</th>
+      ${headings}
+    </tr>
+    ${rows.map((row) => renderRow(row, columns))}
+  </table>`;
+}

@@ -1,0 +1,53 @@
+import { scoreStoredRound } from '../golf/index.js';
+import { formatPlayerNames, formatPoints, formatSideName } from './roundText.helper.js';
+
+/** Each leaderboard row joined to its player's card. */
+export function listRankedCards(round) {
+  const { players, leaderboard } = scoreStoredRound(round);
+  return leaderboard.map((row) => ({ ...players.find(({ id }) => id === row.playerId), ...row }));
+}
+
+export const listLeaders = (round) => listRankedCards(round).filter((card) => card.position === 1);
+
+export const hasAnyScore = (round) =>
+  scoreStoredRound(round).players.some((card) => card.holesPlayed > 0);
+
+/** "Ann wins", "Ann & Ben win". */
+export const describeWinningSide = (round, side) =>
+  `${formatSideName(round, side)} ${round.players.length > 2 ? 'win' : 'wins'}`;
+
+function describeMatchStanding(round, match) {
+  if (match.concededBy) return `${describeWinningSide(round, match.winner)} by concession`;
+  if (match.winner) return `${describeWinningSide(round, match.winner)} ${match.text}`;
+  if (!match.leader) return match.text;
+  const leaderName = formatSideName(round, match.leader);
+  return match.isDormie ? `Dormie: ${leaderName} ${match.lead} up` : `${leaderName} ${match.text}`;
+}
+
+/** The live state in one line: "Ann 2 up thru 6", "Ann leads: 16 pts thru 7". */
+export function describeStanding(round) {
+  const { match } = scoreStoredRound(round);
+  if (match) return describeMatchStanding(round, match);
+  const leaders = listLeaders(round);
+  if (leaders.length === 0) return hasAnyScore(round) ? 'No return' : 'No scores yet';
+
+  const [{ net, points, holesPlayed }] = leaders;
+  const score = round.format === 'stroke' ? `${net} net` : formatPoints(points);
+  const progress = `${score} thru ${holesPlayed}`;
+  if (round.players.length === 1) return progress;
+  const names = formatPlayerNames(
+    round,
+    leaders.map(({ id }) => id),
+  );
+  if (leaders.length === 1) return `${names} leads: ${progress}`;
+  const tie = leaders.length === round.players.length ? 'All level' : `${names} lead`;
+  return leaders.every((card) => card.holesPlayed === holesPlayed) ? `${tie}: ${progress}` : tie;
+}
+
+/** How the current hole was settled, if not by its scores. */
+export function describeHoleConcession(round) {
+  const side = round.concededHoles[round.currentHole];
+  if (!side) return null;
+  if (side === 'both') return 'This hole was halved by agreement';
+  return `${formatSideName(round, side)} conceded this hole`;
+}

@@ -1,0 +1,89 @@
+import dayjs from 'dayjs';
+import {
+  formatHandicapIndex,
+  formatPlayingHandicap,
+  getAllowancePercent,
+  HOLE_SETS,
+} from '../golf/index.js';
+import { capitalise } from './text.helper.js';
+
+const ORDINAL_SUFFIXES = { 1: 'st', 2: 'nd', 3: 'rd' };
+
+/** "1st" to "18th". */
+export const formatHoleOrdinal = (number) => `${number}${ORDINAL_SUFFIXES[number] ?? 'th'}`;
+
+export const formatHoleRange = ({ firstHole, lastHole }) =>
+  firstHole === lastHole ? `hole ${firstHole}` : `holes ${firstHole}–${lastHole}`;
+
+/** "Ann", "Ann & Ben", "Ann, Ben & Cara". */
+export const joinWords = (words, conjunction = '&') =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${conjunction} `);
+
+export const joinDetails = (details) => details.filter(Boolean).join(' · ');
+
+/** A gross or net total, where null is a no return. */
+export const formatStrokeTotal = (total) => (total === null ? 'NR' : String(total));
+
+/** The 'gross', 'net' or 'points' `field` of `totals`, or `emptyText` before any hole is played. */
+export const formatTotal = (totals, field, emptyText = '–') =>
+  totals.holesPlayed === 0 ? emptyText : formatStrokeTotal(totals[field]);
+
+export const formatPoints = (points) => `${points} ${points === 1 ? 'pt' : 'pts'}`;
+
+export const formatRoundDate = (date, pattern) => dayjs(date).format(pattern);
+
+const splitName = (name) => name.trim().split(/\s+/);
+const getFirstName = (name) => splitName(name)[0];
+
+function getFirstNameAndInitial(name) {
+  const [firstName, ...otherNames] = splitName(name);
+  return otherNames.length > 0 ? `${firstName} ${[...otherNames.at(-1)][0]}` : firstName;
+}
+
+/** The shortest of "Ann", "Ann L" and the full name that no other player on the card shares. */
+export function getShortName(round, playerId) {
+  const { name } = round.players.find((player) => player.id === playerId);
+  const others = round.players.filter((player) => player.id !== playerId);
+  const shortenName = [getFirstName, getFirstNameAndInitial].find((shorten) =>
+    others.every((other) => shorten(other.name) !== shorten(name)),
+  );
+  return shortenName ? shortenName(name) : name;
+}
+
+export const formatPlayerNames = (round, playerIds) =>
+  joinWords(playerIds.map((id) => getShortName(round, id)));
+
+export function formatSideName(round, side) {
+  const playerIds = round.players.filter((player) => player.side === side).map(({ id }) => id);
+  return formatPlayerNames(round, playerIds);
+}
+
+/** "Yellow tees", "Yellow & red tees". */
+export const describeTees = (round) =>
+  capitalise(`${joinWords(round.tees.map((tee) => tee.name))} tees`);
+
+/** "18 holes", "Back nine from the 14th". */
+export function describeHoles({ holeSet, startHole }) {
+  const { name, firstHole } = HOLE_SETS[holeSet];
+  return startHole === firstHole ? name : `${name} from the ${formatHoleOrdinal(startHole)}`;
+}
+
+export const describeIndex = ({ handicapIndex }) =>
+  handicapIndex === null ? 'No index' : `Index ${formatHandicapIndex(handicapIndex)}`;
+
+/** "Plays off 22, with 2 for a higher par". */
+export function describePlayingHandicap({ playingHandicap, parAdjustment }) {
+  const text = `Plays off ${formatPlayingHandicap(playingHandicap)}`;
+  return parAdjustment > 0 ? `${text}, with ${parAdjustment} for a higher par` : text;
+}
+
+/** One sentence for each handicap option that `round` uses. */
+export function describeOptions({ format, options, players }) {
+  const allowance = getAllowancePercent(format, players.length);
+  return [
+    options.isCourseRated && `Course-rated handicaps at ${allowance}%.`,
+    options.isOffLowest && 'Match strokes are off the lowest handicap.',
+  ].filter(Boolean);
+}
+
+export const isSameName = (name, otherName) => name.toLowerCase() === otherName.toLowerCase();
