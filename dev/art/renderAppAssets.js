@@ -1,21 +1,16 @@
 // Renders assets/ from the SVG sources: node dev/art/renderAppAssets.js
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import sharp from 'sharp';
+import { renderIllustration, renderSvg, SOURCE_DIRECTORY } from './renderSvg.js';
 
-const SOURCE_DIRECTORY = join(import.meta.dirname, 'source');
 const ASSETS_DIRECTORY = join(import.meta.dirname, '../../assets');
 const ILLUSTRATION_NAMES = ['bag', 'club', 'dunes', 'dusk', 'hut', 'photo', 'table'];
 const ICON_SIZE = 1024;
 // Android masks an adaptive icon to the middle two thirds.
 const MARK_PADDING = 170;
 
-const renderSvg = (source, width) => sharp(source, { density: 1200 }).resize({ width });
-
 for (const name of ILLUSTRATION_NAMES) {
-  await renderSvg(join(SOURCE_DIRECTORY, `${name}.svg`), 1600)
-    .png({ palette: true })
-    .toFile(join(ASSETS_DIRECTORY, `illustrations/${name}.png`));
+  await renderIllustration(name, join(ASSETS_DIRECTORY, 'illustrations'));
 }
 
 const markSvg = await readFile(join(SOURCE_DIRECTORY, 'mark.svg'), 'utf8');
