@@ -5,11 +5,22 @@ import { readSettings } from '../src/settings.js';
 
 if (existsSync('.env')) process.loadEnvFile();
 
+const logger = pino();
+
+function waitForSignal() {
+  return new Promise((resolve) => {
+    // The handlers stay installed, because npm forwards a signal that the terminal also sends.
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+}
+
 try {
-  const logger = pino();
   const service = await startService({ settings: readSettings(process.env), logger });
+  const signalPromise = waitForSignal();
   logger.info({ port: service.port }, 'listening');
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, service.stop);
+  logger.info({ signal: await signalPromise }, 'shutting down');
+  await service.stop();
 } catch (error) {
   console.error(error.message);
   process.exit(1);

@@ -14,6 +14,8 @@ import { SettingsError } from './settings.js';
 
 const WAITING_LIST_SWEEP_INTERVAL_MS = 10_000;
 const SIGN_IN_CLEANUP_INTERVAL_MS = 3_600_000;
+// Node's default of 5 minutes is too short to upload a 500 MB video over a slow connection.
+const REQUEST_TIMEOUT_MS = 30 * 60_000;
 
 export const systemClock = { now: () => new Date() };
 
@@ -56,7 +58,7 @@ export async function startService({ settings, logger, clock = systemClock }) {
   const dependencies = { db, changeListener, mailer, clock, settings, logger };
 
   // Nothing has connected yet, so a failure to listen leaves nothing open.
-  const server = createServer(createApp(dependencies));
+  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
   await startListening(server, settings);
   await changeListener.connect();
   const loops = startBackgroundLoops(dependencies);

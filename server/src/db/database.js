@@ -1,7 +1,7 @@
 import pg from 'pg';
 
 // Bookings contend for one row, where more connections lower the throughput.
-const POOL_SIZE = 10;
+export const POOL_SIZE = 10;
 const CONNECT_TIMEOUT_MS = 8000;
 
 // SQLSTATE classes 08 and 57P (connection lost, server shutting down), then socket errors.
@@ -11,6 +11,7 @@ const UNAVAILABLE_MESSAGE = /^(Connection terminated|timeout exceeded|Client has
 export function isDatabaseUnavailable(error) {
   return (
     error.syscall === 'connect' ||
+    error.severity === 'FATAL' ||
     UNAVAILABLE_CODE.test(error.code) ||
     UNAVAILABLE_MESSAGE.test(error.message)
   );

@@ -1,0 +1,59 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { POOL_SIZE } from '../../../server/src/db/database.js';
+import {
+  countConfirmedBookings,
+  runContended,
+  waitForEmptyOutbox,
+} from '../../support/databaseState.js';
+import { fetchListedEvent, publishEvent } from '../../support/publishEvent.js';
+import { createTestCluster } from '../../support/serverProcess.js';
+import { createGuest } from '../../support/signInGuest.js';
+import { waitUntil } from '../../support/waitUntil.js';
+import { createSessions, runRush } from './support/rush.js';
+
+const UNGUARDED_SERVER_PATH = 'tests/server/bookings/support/unguardedServer.js';
+
+const cluster = await createTestCluster();
+after(cluster.stop);
+const sessions = await createSessions(cluster, 1000);
+
+const startTwoServers = (testContext, scriptPath) =>
+  Promise.all([
+    cluster.startServer(testContext, scriptPath),
+    cluster.startServer(testContext, scriptPath),
+  ]);
+
+async function raceForHundredPlaces(servers) {
+  const event = await publishEvent(cluster, { capacity: 100 });
+  const results = await runContended(cluster, event, {
+    sendRequests: () => runRush({ servers, event, sessions, concurrency: 240 }),
+    blockedCount: servers.length * POOL_SIZE,
+  });
+  return { results, soldCount: await countConfirmedBookings(cluster, event) };
+}
+
+test('1,000 guests racing over two processes buy exactly 100 places, each mailed once', async (t) => {
+  const { results, soldCount } = await raceForHundredPlaces(await startTwoServers(t));
+  const winners = results.filter(({ status }) => status === 201);
+  assert.equal(soldCount, 100);
+  assert.equal(winners.length, 100);
+  assert.equal(results.filter(({ body }) => body?.code === 'event_full').length, 900);
+
+  await waitForEmptyOutbox(cluster);
+  const recipients = cluster.mailbox.messages.flatMap((message) => message.recipients);
+  assert.deepEqual(recipients.sort(), winners.map(({ session }) => session.email).sort());
+});
+
+test('control: the same race oversells on servers that have no guard', async (t) => {
+  const { soldCount } = await raceForHundredPlaces(await startTwoServers(t, UNGUARDED_SERVER_PATH));
+  assert.ok(soldCount > 100, `soldCount is ${soldCount}`);
+});
+
+test("a booking in one process invalidates the other's snapshot", async (t) => {
+  const event = await publishEvent(cluster, { capacity: 2 });
+  const [writer, reader] = await startTwoServers(t);
+  assert.equal((await fetchListedEvent(reader, event)).status, 'open');
+  await (await createGuest(writer)).bookEvent(event, 2).expect(201);
+  await waitUntil(async () => (await fetchListedEvent(reader, event)).status === 'full');
+});

@@ -1,0 +1,110 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { assertProblem } from '../../support/assertProblem.js';
+import {
+  assertPlacesConsistent,
+  countConfirmedBookings,
+  countRows,
+  waitForEmptyOutbox,
+} from '../../support/databaseState.js';
+import { publishEvent } from '../../support/publishEvent.js';
+import { createTestCluster } from '../../support/serverProcess.js';
+import { createGuest } from '../../support/signInGuest.js';
+import { waitUntil } from '../../support/waitUntil.js';
+import { createSessions, runRush } from './support/rush.js';
+
+const CAPACITY = 100;
+const GUEST_COUNT = 150;
+const FAULT_AFTER_RESPONSES = 30;
+
+const cluster = await createTestCluster();
+after(cluster.stop);
+
+const waitForHealthStatus = (server, expectedStatus) =>
+  waitUntil(async () => (await server.http.get('/health')).status === expectedStatus);
+
+async function prepareRush() {
+  return {
+    event: await publishEvent(cluster, { capacity: CAPACITY }),
+    sessions: await createSessions(cluster, GUEST_COUNT),
+    concurrency: 32,
+  };
+}
+
+const runRushWithFault = (rush, server, injectFault) =>
+  runRush({
+    ...rush,
+    servers: [server],
+    onProgress: (responseCount) => responseCount === FAULT_AFTER_RESPONSES && injectFault(),
+  });
+
+/** Repeats, with the same key, each request that got no decision, as the app does. */
+function retryUndecided(rush, server, results) {
+  const undecided = results.filter(({ status }) => status === null || status === 503);
+  return runRush({ ...rush, servers: [server], sessions: undecided.map(({ session }) => session) });
+}
+
+async function assertNothingLost(server, event, results) {
+  const confirmations = results.filter(({ status }) => status === 201);
+  const bookingIds = confirmations.map(({ body }) => body.id);
+  assert.equal(await countRows(cluster, 'bookings WHERE id = ANY($1)', [bookingIds]), CAPACITY);
+  assert.equal(confirmations.length, CAPACITY);
+  assert.equal(await countConfirmedBookings(cluster, event), CAPACITY);
+  await assertPlacesConsistent(server, event.id);
+
+  await waitForEmptyOutbox(cluster);
+  for (const { session, body } of confirmations) {
+    const [mail] = cluster.listMail(session.email);
+    assert.ok(mail?.text.includes(body.reference), `No mail for ${body.reference}`);
+  }
+}
+
+test('a server killed mid-rush loses no confirmed booking or its mail', async (t) => {
+  const rush = await prepareRush();
+  const server = await cluster.startServer(t);
+  const results = await runRushWithFault(rush, server, () => server.kill('SIGKILL'));
+  assert.ok(results.some(({ status }) => status === null));
+
+  const replacement = await cluster.startServer(t);
+  const retries = await retryUndecided(rush, replacement, results);
+  await assertNothingLost(replacement, rush.event, [...results, ...retries]);
+});
+
+test('database connections dropped mid-rush lose nothing, and the process recovers', async (t) => {
+  const rush = await prepareRush();
+  const server = await cluster.startServer(t);
+  const results = await runRushWithFault(rush, server, cluster.database.terminateConnections);
+  assert.deepEqual(
+    results.filter(({ status }) => ![201, 409, 503].includes(status)),
+    [],
+  );
+
+  await waitForHealthStatus(server, 200);
+  const retries = await retryUndecided(rush, server, results);
+  await assertNothingLost(server, rush.event, [...results, ...retries]);
+});
+
+test('bookings made while the mail server is down are mailed when it returns', async (t) => {
+  const rush = await prepareRush();
+  const server = await cluster.startServer(t);
+  const results = await cluster.runWithMailboxDown(async () => {
+    const rushResults = await runRush({ ...rush, servers: [server] });
+    await waitUntil(() => countRows(cluster, 'outbox WHERE last_error IS NOT NULL'));
+    return rushResults;
+  });
+  await assertNothingLost(server, rush.event, results);
+});
+
+test('the service responds 503 while the database is away, then books again', async (t) => {
+  const event = await publishEvent(cluster);
+  const server = await cluster.startServer(t);
+  const guest = await createGuest(server);
+  await cluster.database.runWhileUnavailable(async () => {
+    await waitForHealthStatus(server, 503);
+    assertProblem(await server.http.get('/events'), 503, 'service_unavailable');
+    assertProblem(await guest.bookEvent(event), 503, 'service_unavailable');
+    const codeResponse = await server.http.post('/auth/code').send({ email: guest.email });
+    assertProblem(codeResponse, 503, 'service_unavailable');
+  });
+  await guest.bookEvent(event).expect(201);
+});

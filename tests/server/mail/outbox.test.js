@@ -1,0 +1,106 @@
+import assert from 'node:assert/strict';
+import { once } from 'node:events';
+import { after, beforeEach, test } from 'node:test';
+import pino from 'pino';
+import { SMTPServer } from 'smtp-server';
+import { encryptText } from '../../../server/src/auth/secrets.js';
+import { claimDueMail, listFailingMail } from '../../../server/src/mail/delivery.queries.js';
+import { createMailer } from '../../../server/src/mail/mailer.js';
+import { startMailWorker } from '../../../server/src/mail/mailWorker.js';
+import { queueAnnouncement, queueSignInCode } from '../../../server/src/mail/outbox.queries.js';
+import { readSettings } from '../../../server/src/settings.js';
+import { waitForEmptyOutbox } from '../../support/databaseState.js';
+import { createTestCluster } from '../../support/serverProcess.js';
+import { waitUntil } from '../../support/waitUntil.js';
+
+const cluster = await createTestCluster();
+const { db } = cluster;
+const settings = readSettings(cluster.environment);
+after(cluster.stop);
+beforeEach(() => db.query('DELETE FROM outbox'));
+
+function queueCode(recipient, code = '123456') {
+  const encryptedCode = encryptText(settings.secretKey, code);
+  return queueSignInCode(db, recipient, { audience: 'guest', encryptedCode });
+}
+
+async function claimRecipients({ limit = 10, leaseSeconds = 600 } = {}) {
+  const mails = await claimDueMail(db, { limit, leaseSeconds });
+  return mails.map(({ recipient }) => recipient);
+}
+
+function startWorker(testContext, smtpUrl = settings.smtpUrl) {
+  const mailer = createMailer({ smtpUrl });
+  const worker = startMailWorker({ db, mailer, settings, logger: pino({ level: 'error' }) });
+  testContext.after(async () => {
+    await worker.stop();
+    mailer.close();
+  });
+}
+
+/** Returns the URL of an SMTP server that answers every recipient with `responseCode`. */
+async function startRefusingServer(testContext, responseCode) {
+  const smtpServer = new SMTPServer({
+    disabledCommands: ['AUTH', 'STARTTLS'],
+    disableReverseLookup: true,
+    closeTimeout: 50,
+    onRcptTo: (address, session, callback) =>
+      callback(Object.assign(new Error('Mailbox unavailable'), { responseCode })),
+  });
+  const server = smtpServer.listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  testContext.after(() => smtpServer.close());
+  return `smtp://127.0.0.1:${server.address().port}`;
+}
+
+const waitForFailingMail = () => waitUntil(async () => (await listFailingMail(db, 1))[0]);
+
+test('a leased mail is not claimed again', async () => {
+  await queueCode('leased@example.com');
+  const claims = await Promise.all(Array.from({ length: 5 }, () => claimRecipients()));
+  assert.deepEqual(claims.flat(), ['leased@example.com']);
+});
+
+test('a mail is claimed again once its lease has ended', async () => {
+  await queueCode('abandoned@example.com');
+  await claimRecipients({ leaseSeconds: 0 });
+  assert.deepEqual(await claimRecipients(), ['abandoned@example.com']);
+});
+
+test('a sign-in code is claimed before an older announcement', async () => {
+  await db.query(`INSERT INTO guests (email, notify_events) VALUES ('news@example.com', true)`);
+  await queueAnnouncement(db, 'supper');
+  await queueCode('urgent@example.com');
+  assert.deepEqual(await claimRecipients({ limit: 1 }), ['urgent@example.com']);
+});
+
+test('only the newest unsent code for an address is mailed', async (t) => {
+  await queueCode('resent@example.com', '111111');
+  await queueCode('resent@example.com', '222222');
+  startWorker(t);
+  await waitForEmptyOutbox(cluster);
+  const subjects = cluster.listMail('resent@example.com').map(({ subject }) => subject);
+  assert.deepEqual(subjects, ['222222 is your sign-in code']);
+});
+
+test('a code that expired in the outbox is discarded', async (t) => {
+  await queueCode('expired@example.com');
+  await db.query('UPDATE outbox SET expires_at = now()');
+  startWorker(t);
+  await waitForEmptyOutbox(cluster);
+  assert.deepEqual(cluster.listMail('expired@example.com'), []);
+});
+
+test('a 4xx reply is recorded and the mail is scheduled again', async (t) => {
+  await queueCode('greylisted@example.com');
+  startWorker(t, await startRefusingServer(t, 451));
+  const { isRejected, lastError } = await waitForFailingMail();
+  assert.equal(isRejected, false);
+  assert.match(lastError, /451 Mailbox unavailable/);
+});
+
+test('a 5xx reply suspends the mail and keeps it for staff', async (t) => {
+  await queueCode('unknown@example.com');
+  startWorker(t, await startRefusingServer(t, 550));
+  assert.equal((await waitForFailingMail()).isRejected, true);
+});
