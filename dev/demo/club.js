@@ -1,4 +1,4 @@
-import { formatNextMidnight, listUtcOffsets, TIME_ZONE } from './clubCalendar.js';
+import { buildUtcOffsets, formatNextMidnight, TIME_ZONE } from './clubCalendar.js';
 
 const VISITOR_NOTES = [
   'Golf has been played on the Point since 1893, and visitors are welcome every day. Please call at the Pro Shop 20 minutes before your tee time.',
@@ -33,7 +33,7 @@ const buildTees = () => [
 export const buildClub = (now) => ({
   name: 'Curlew Point Golf Club',
   timeZone: TIME_ZONE,
-  utcOffsets: listUtcOffsets(now),
+  utcOffsets: buildUtcOffsets(now),
   address: 'Lighthouse Road, Saltwick Sands, Northumberland',
   phone: '01632 960418',
   email: 'office@curlewpoint.example',

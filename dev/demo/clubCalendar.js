@@ -1,5 +1,10 @@
 import { DateTime } from 'luxon';
-import { formatClubTime } from '../../server/src/club/clubTime.js';
+import {
+  formatClubTime,
+  formatRecordTimes,
+  getNextMidnight,
+  listUtcOffsets,
+} from '../../server/src/club/clubTime.js';
 
 export const TIME_ZONE = 'Europe/London';
 
@@ -12,21 +17,10 @@ export function formatRelativeTime(now, dayOffset, time) {
   return formatClubTime(date.set({ hour, minute }).toJSDate(), TIME_ZONE);
 }
 
-export const formatNextMidnight = (now) => formatRelativeTime(now, 1, '00:00');
+export const formatNextMidnight = (now) =>
+  formatClubTime(getNextMidnight(new Date(now), TIME_ZONE), TIME_ZONE);
+
+export const buildUtcOffsets = (now) =>
+  formatRecordTimes(listUtcOffsets(new Date(now), TIME_ZONE), TIME_ZONE);
 
 export const getDayOfYear = (now) => toClubDateTime(now).ordinal;
-
-/** The offset at `now` and each change in the next year. UK clocks change at 01:00 UTC. */
-export function listUtcOffsets(now) {
-  const start = toClubDateTime(now);
-  const firstCandidate = start.toUTC().startOf('day').set({ hour: 1 });
-  const changes = [start];
-  for (let days = 0; days <= 365; days += 1) {
-    const candidate = firstCandidate.plus({ days }).setZone(TIME_ZONE);
-    if (candidate > start && candidate.offset !== changes.at(-1).offset) changes.push(candidate);
-  }
-  return changes.map((change) => ({
-    startsAt: formatClubTime(change.toJSDate(), TIME_ZONE),
-    minutes: change.offset,
-  }));
-}
