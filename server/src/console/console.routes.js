@@ -5,13 +5,18 @@ import helmet from 'helmet';
 import { Problem } from '../http/problem.js';
 import { createAssetsRouter } from './assets.routes.js';
 import { createClubRouter } from './club/club.routes.js';
+import { createCourseRouter } from './course/course.routes.js';
+import { createDiningRouter } from './dining/dining.routes.js';
 import { createErrorPageHandler } from './errorPage.js';
 import { createFormParser } from './forms/parseForm.js';
 import { createOverviewRouter } from './overview/overview.routes.js';
+import { createPinsRouter } from './pins/pins.routes.js';
 import { createPromotionsRouter } from './promotions/promotions.routes.js';
 import { createPageContext } from './renderPage.js';
 import { createStaffSessions } from './signIn/sessions.js';
 import { createSignInRouter } from './signIn/signIn.routes.js';
+import { createStaffRouter } from './staff/staff.routes.js';
+import { createTipsRouter } from './tips/tips.routes.js';
 
 const SECURITY_HEADERS = {
   contentSecurityPolicy: {
@@ -56,7 +61,12 @@ export function createConsoleRouter(dependencies) {
 
   router.use(createOverviewRouter(dependencies));
   router.use(createClubRouter(dependencies));
+  router.use('/pins', createPinsRouter(dependencies));
   router.use('/promotions', createPromotionsRouter(dependencies));
+  router.use('/menus', createDiningRouter(dependencies));
+  router.use('/course', createCourseRouter(dependencies));
+  router.use('/tips', createTipsRouter(dependencies));
+  router.use('/staff', createStaffRouter(dependencies));
 
   router.use(() => {
     throw new Problem('not_found');

@@ -45,3 +45,9 @@ export const positionSchema = z.object(
   { lat: latitudeSchema, lng: longitudeSchema },
   'Enter a latitude and longitude, like 55.61230, -1.71450',
 );
+
+/** A `superRefine` callback that reports each `{ path, message }` that `findIssues(value)` returns. */
+export const reportIssues = (findIssues) => (value, context) => {
+  if (context.issues.length > 0) return;
+  for (const issue of findIssues(value)) context.addIssue({ code: 'custom', ...issue });
+};

@@ -10,6 +10,7 @@ import {
   makeOptional,
   mediaUrlSchema,
   positionSchema,
+  reportIssues,
 } from '../content/fields.schema.js';
 import { findScorecardIssues } from './scorecardRules.js';
 import { teeNameSchema } from './tees.schema.js';
@@ -34,9 +35,9 @@ export const holeCardSchema = z.object({
   strokeIndexesByTee: createByTeeSchema(strokeIndexSchema).default({}),
 });
 
-export const scorecardSchema = z.array(holeCardSchema).superRefine((holes, context) => {
-  for (const issue of findScorecardIssues(holes)) context.addIssue({ code: 'custom', ...issue });
-});
+export const scorecardSchema = z
+  .array(holeCardSchema)
+  .superRefine(reportIssues(findScorecardIssues));
 
 const coordinateSchema = z.tuple(
   [longitudeSchema, latitudeSchema],

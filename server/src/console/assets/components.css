@@ -21,6 +21,11 @@
   padding: 10px var(--card-padding);
 }
 
+.card-header.tinted {
+  gap: 0;
+  background: var(--fill);
+}
+
 .card-note {
   padding: 0 var(--card-padding) var(--card-padding);
   color: var(--ink-secondary);

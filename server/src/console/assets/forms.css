@@ -108,6 +108,19 @@ textarea {
   background: var(--accent-tint);
 }
 
+details.card summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  margin: -10px 0;
+  padding: 10px 0;
+  list-style: none;
+}
+
+details.card[open] summary .icon {
+  rotate: 180deg;
+}
+
 .field-table {
   width: 100%;
   border-collapse: collapse;

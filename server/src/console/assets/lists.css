@@ -41,6 +41,10 @@
   text-align: right;
 }
 
+.table .badge {
+  margin-block: 1px;
+}
+
 .table .total :is(th, td) {
   height: 40px;
   background: var(--accent-tint);
@@ -74,6 +78,21 @@
   flex: 1;
   min-width: 0;
   overflow-wrap: anywhere;
+}
+
+.row-title {
+  display: flex;
+  flex-wrap: wrap;
+  justify-content: space-between;
+  gap: 0 12px;
+}
+
+.row-text .badge {
+  margin-top: 4px;
+}
+
+.capitalised {
+  text-transform: capitalize;
 }
 
 .row-link {

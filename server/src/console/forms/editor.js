@@ -34,6 +34,7 @@ function renderForm(response, page) {
     ...defaults,
     ...page,
     describeMediaInput,
+    listFields,
   });
 }
 

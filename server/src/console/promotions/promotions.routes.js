@@ -1,4 +1,5 @@
 import { Router } from 'express';
+import { runContentTransaction } from '../../content/content.queries.js';
 import { getPromotionPhase } from '../../promotions/promotionPhase.js';
 import { deletePromotion, listPromotions } from '../../promotions/promotions.queries.js';
 import { createEditor } from '../forms/editor.js';
@@ -27,7 +28,7 @@ export function createPromotionsRouter(dependencies) {
   router.all(['/new', '/:id/edit'], createEditor(dependencies, promotionEditor));
 
   router.post('/:id/delete', async (request, response) => {
-    await deletePromotion(db, request.params.id);
+    await runContentTransaction(db, (tx) => deletePromotion(tx, request.params.id));
     redirectWithNotice(response, request.baseUrl, 'Promotion deleted');
   });
   return router;

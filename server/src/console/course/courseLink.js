@@ -1,0 +1,1 @@
+export const COURSE_LINK = { path: '/console/course', label: 'Holes & flyovers' };
