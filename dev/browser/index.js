@@ -3,6 +3,7 @@ import { createNotificationPermissionStandIn } from '../standIns/notificationPer
 import { createTokenStoreStandIn } from '../standIns/tokenStore.js';
 import { browserCalendar } from './calendar.js';
 import { createBrowserFiles } from './files.js';
+import { createBrowserLocation } from './location.js';
 import { createBrowserPhotos } from './photos.js';
 import { createBrowserPrinter } from './printer.js';
 import { downloadingShareSheet } from './shareSheet.js';
@@ -16,6 +17,7 @@ export const createBrowserStandIns = (options, device) => ({
     ...device.links,
     openSettings: async () => window.alert("On a phone, this opens Marram's page in Settings."),
   },
+  ...(!options.realLocation && { location: createBrowserLocation(device.location) }),
   // With no network interface a browser reports offline, although localhost answers.
   ...(!navigator.onLine && { network: createNetworkStandIn() }),
   notificationPermission: createNotificationPermissionStandIn({
