@@ -26,20 +26,22 @@ export function recogniseTag(text) {
   return TAG_PATTERNS.find(([, pattern]) => pattern.test(toKey(text)))?.[0];
 }
 
-/** Splits "V, GF", "V/GF", "(V) (GF)" or "V GF" into lower-case marks. */
-export function splitMarks(text) {
-  if (NO_VALUE.test(text)) return [];
-  return text
-    .toLowerCase()
-    .split(/[,;/|&+]|(?<=\)) ?(?=\()/)
-    .map((mark) => mark.trim().replace(/^\((.*)\)$/, '$1'))
-    .flatMap((mark) => {
-      const words = mark.split(' ');
-      const isList = words.every((word) => recogniseTag(word) || word === 'vg' || word === 'n');
-      return isList ? words : [mark];
-    })
-    .filter(Boolean);
+const isKnownMark = (mark) => recogniseTag(mark) || ALLERGENS.has(mark) || /^(vg|n)$/.test(mark);
+
+/** Splits only if every piece is a known mark, so that "GF/DF on request" keeps its condition. */
+function splitPhrase(phrase) {
+  const lists = [/[/&+()]/, /[/&+() ]/].map((separator) =>
+    phrase
+      .split(separator)
+      .map((piece) => piece.trim())
+      .filter(Boolean),
+  );
+  return lists.find((pieces) => pieces.every(isKnownMark)) ?? [phrase.trim()];
 }
+
+/** Splits "V, GF", "V/GF", "(V) (GF)" or "V GF" into lower-case marks. */
+export const splitMarks = (text) =>
+  NO_VALUE.test(text) ? [] : text.toLowerCase().split(/[,;|]/).flatMap(splitPhrase);
 
 /** In a column of allergens, "milk" means that the dish contains it. */
 export const recogniseAllergen = (mark) => (ALLERGENS.has(mark) ? `contains ${mark}` : undefined);

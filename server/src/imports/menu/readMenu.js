@@ -54,8 +54,8 @@ function assignSections({ bodyRows, columns }, report) {
   return dishRows;
 }
 
-function findRowProblem(row, { columns, maxCellCount }) {
-  if (row.cells.length > maxCellCount) {
+function findRowProblem(row, { header, columns }) {
+  if (header && row.cells.length > header.cells.length) {
     return (
       'it has more cells than there are headings. ' +
       'Put quotation marks round a price or text that contains the separator.'
@@ -69,21 +69,12 @@ function findRowProblem(row, { columns, maxCellCount }) {
   return readText(row, columns, 'name') ? undefined : 'the dish has no name.';
 }
 
-/** A row wider than the header has shifted cells, unless every row only ends in a separator. */
-function findMaxCellCount(header, rows) {
-  if (!header) return Infinity;
-  const width = header.cells.length;
-  const hasTrailingSeparators = rows.every(({ cells }) => cells.length > width && !cells.at(-1));
-  return hasTrailingSeparators && rows.some(({ cells }) => !cells[width]) ? width + 1 : width;
-}
-
 function readItems(layout, { readPrice, readTags }, report) {
-  const { header, columns } = layout;
+  const { columns } = layout;
   const rows = assignSections(layout, report);
   if (rows.length === 0) report.addError('The sheet has headings but no dishes.');
-  const maxCellCount = findMaxCellCount(header, rows);
   return rows.flatMap((row) => {
-    const problem = findRowProblem(row, { columns, maxCellCount });
+    const problem = findRowProblem(row, layout);
     if (problem) {
       report.addError(`Row ${row.number}: ${problem}`);
       return [];

@@ -5,7 +5,7 @@ import { reportUnmatchedColumns } from '../sheet/columns.js';
 import { readSheet } from '../sheet/readSheet.js';
 import { createHeadingTest, readLayout } from './layout.js';
 import { readSeries } from './series.js';
-import { chooseUnit, chooseWomensTees, listTees, reportTeesWithoutLengths } from './tees.js';
+import { chooseUnit, chooseWomensTees, listTees, reportUnclearTees } from './tees.js';
 import { isMainRole, parseValues, splitPairs } from './values.js';
 
 /** Returns the `main` values of a par or stroke index `field`, and `byTee` those that differ. */
@@ -76,7 +76,7 @@ export async function readScorecard(bytes, options = {}) {
   const cardTees = listTees(seriesList);
   const hasLengths = cardTees.length > 0;
   const tees = hasLengths ? cardTees : publishedTees;
-  reportTeesWithoutLengths({ seriesList, tees }, report);
+  reportUnclearTees({ seriesList, tees }, report);
   const unit = chooseUnit({ columns, titles, unit: options.unit }, report);
   const hasWomensValues = seriesList.some(({ role }) => role.isWomens);
   const womensTees = hasWomensValues

@@ -69,13 +69,18 @@ export function chooseWomensTees({ tees, womensTees }, report) {
   return chosen;
 }
 
-export function reportTeesWithoutLengths({ seriesList, tees }, report) {
-  for (const { role } of seriesList) {
-    if (isScoringRole(role) && role.tee && tees.length > 0 && !tees.includes(role.tee)) {
+/** Reports pars and stroke indexes whose tees are unclear. */
+export function reportUnclearTees({ seriesList, tees }, report) {
+  const roles = seriesList.map(({ role }) => role).filter(isScoringRole);
+  for (const role of roles) {
+    if (role.tee && tees.length > 0 && !tees.includes(role.tee)) {
       report.addError(
         `The card has a ${describeRole(role)} but no ${role.tee} lengths. Say which tee it is for.`,
         '--map HEADING=ROLE:TEE',
       );
+    }
+    if (role.isWomens && roles.filter(({ field }) => field === role.field).length === 1) {
+      report.addWarning(`The card has only a ${describeRole(role)}, so every tee takes it.`);
     }
   }
 }
