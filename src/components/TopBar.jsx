@@ -9,7 +9,15 @@ import Touchable from './Touchable.jsx';
 const MAX_TEXT_SCALE = 1.3;
 
 /** The bar of a pushed screen. `children` replace the title; `trailing` replaces `action`. */
-const TopBar = ({ title, subtitle, leading = <BackButton />, action, trailing, children }) => (
+const TopBar = ({
+  title,
+  titleLineLimit,
+  subtitle,
+  leading = <BackButton />,
+  action,
+  trailing,
+  children,
+}) => (
   <View style={styles.bar}>
     <View style={styles.side}>{leading}</View>
     <View style={styles.centre}>
@@ -17,6 +25,7 @@ const TopBar = ({ title, subtitle, leading = <BackButton />, action, trailing, c
         <AppText
           role="heading"
           variant="heading"
+          numberOfLines={titleLineLimit}
           align="center"
           maxFontSizeMultiplier={MAX_TEXT_SCALE}
         >
@@ -49,6 +58,7 @@ const TopBar = ({ title, subtitle, leading = <BackButton />, action, trailing, c
 
 TopBar.propTypes = {
   title: PropTypes.string,
+  titleLineLimit: PropTypes.number,
   subtitle: PropTypes.string,
   leading: PropTypes.node,
   action: PropTypes.shape({
