@@ -7,7 +7,8 @@ import {
   sumBy,
 } from '../golf/index.js';
 import { convertYards } from './length.helper.js';
-import { formatTotal, getShortName, joinWords } from './roundText.helper.js';
+import { getGridName } from './playerNames.helper.js';
+import { formatTotal, joinWords } from './roundText.helper.js';
 import { capitalise } from './text.helper.js';
 
 // The rows of the full card, for both the screen and the PDF. A row is
@@ -90,7 +91,7 @@ export const listPlayerRows = (round) =>
       kind: 'strokes',
       card,
       label: card.name,
-      shortLabel: getShortName(round, card.id),
+      shortLabel: getGridName(round, card.id),
       cells: mapByHole(card.holes, (hole) => hole),
       totals: { ...formatCardTotals(card, 'gross'), net: formatTotal(card, 'net', '') },
     },

@@ -15,18 +15,17 @@ export function describeStrokes({ isPlayed, isPickUp, strokes }) {
 
 /**
  * The two lines beside a stepper. Off the lowest handicap the match's net differs from the net that
- * earns points, so the hole shows only the one that decides it.
+ * earns points, so the hole leads with the one that decides it.
  */
 export function describeHoleScore(hole, { isOffLowest }) {
   if (!hole.isPlayed) {
     return { headline: 'Tap for par', detail: describeStrokesReceived(hole.matchStrokes) };
   }
-  if (hole.isPickUp) {
-    return { headline: isOffLowest ? 'No net' : formatPoints(0), detail: 'Picked up' };
-  }
+  const points = formatPoints(hole.points);
+  if (hole.isPickUp) return { headline: points, detail: 'Picked up' };
   const scoreName = getScoreName(hole.strokes, hole.par);
-  if (isOffLowest) return { headline: `Net ${hole.matchNet}`, detail: scoreName };
-  return { headline: formatPoints(hole.points), detail: `${scoreName}, net ${hole.net}` };
+  if (isOffLowest) return { headline: `Net ${hole.matchNet}`, detail: `${scoreName}, ${points}` };
+  return { headline: points, detail: `${scoreName}, net ${hole.net}` };
 }
 
 /** "32 · net 25 · 16 pts", or an empty string before the first score. */

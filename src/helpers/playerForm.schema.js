@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { createTextSchema } from '../../common/fields.schema.js';
 import { profileSchema } from '../../common/profile.schema.js';
 import { MAX_NAME_LENGTH, parseHandicapIndex } from '../golf/index.js';
-import { isSameName } from './roundText.helper.js';
+import { isSameName } from './playerNames.helper.js';
 
 /** `takenNames` are the other players on the card. */
 export const createPlayerFormSchema = (takenNames) =>

@@ -1,12 +1,10 @@
 import { FORMAT_NAMES, OPPOSING_SIDE, scoreStoredRound, SIDES } from '../golf/index.js';
 import { hasAnyScore, listLeaders, listRankedCards } from './roundStanding.helper.js';
+import { formatPlayerNames, formatSideName, getShortName } from './playerNames.helper.js';
 import {
   describeOptions,
   formatHoleOrdinal,
   formatHoleRange,
-  formatPlayerNames,
-  formatSideName,
-  getShortName,
   joinWords,
 } from './roundText.helper.js';
 import { formatCount } from './text.helper.js';

@@ -1,5 +1,5 @@
 import { hasEvenSides, MAX_NAME_LENGTH } from '../golf/index.js';
-import { isSameName } from './roundText.helper.js';
+import { isSameName } from './playerNames.helper.js';
 
 const MAX_RECENT_PARTNERS = 8;
 

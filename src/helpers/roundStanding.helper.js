@@ -1,5 +1,6 @@
-import { scoreStoredRound } from '../golf/index.js';
-import { formatPlayerNames, formatPoints, formatSideName } from './roundText.helper.js';
+import { listHoleNumbers, scoreStoredRound } from '../golf/index.js';
+import { formatPlayerNames, formatSideName } from './playerNames.helper.js';
+import { formatPoints } from './roundText.helper.js';
 
 /** Each leaderboard row joined to its player's card. */
 export function listRankedCards(round) {
@@ -50,4 +51,12 @@ export function describeHoleConcession(round) {
   if (!side) return null;
   if (side === 'both') return 'This hole was halved by agreement';
   return `${formatSideName(round, side)} conceded this hole`;
+}
+
+/** Names the first hole that play has left behind without a result, or null. */
+export function describePendingHole(round) {
+  const { match } = scoreStoredRound(round);
+  const currentIndex = listHoleNumbers(round).indexOf(round.currentHole);
+  const hole = match?.holes.slice(0, currentIndex).find(({ outcome }) => outcome === null);
+  return hole ? `Hole ${hole.number} has no result yet` : null;
 }

@@ -32,32 +32,6 @@ export const formatPoints = (points) => `${points} ${points === 1 ? 'pt' : 'pts'
 
 export const formatRoundDate = (date, pattern) => dayjs(date).format(pattern);
 
-const splitName = (name) => name.trim().split(/\s+/);
-const getFirstName = (name) => splitName(name)[0];
-
-function getFirstNameAndInitial(name) {
-  const [firstName, ...otherNames] = splitName(name);
-  return otherNames.length > 0 ? `${firstName} ${[...otherNames.at(-1)][0]}` : firstName;
-}
-
-/** The shortest of "Ann", "Ann L" and the full name that no other player on the card shares. */
-export function getShortName(round, playerId) {
-  const { name } = round.players.find((player) => player.id === playerId);
-  const others = round.players.filter((player) => player.id !== playerId);
-  const shortenName = [getFirstName, getFirstNameAndInitial].find((shorten) =>
-    others.every((other) => shorten(other.name) !== shorten(name)),
-  );
-  return shortenName ? shortenName(name) : name;
-}
-
-export const formatPlayerNames = (round, playerIds) =>
-  joinWords(playerIds.map((id) => getShortName(round, id)));
-
-export function formatSideName(round, side) {
-  const playerIds = round.players.filter((player) => player.side === side).map(({ id }) => id);
-  return formatPlayerNames(round, playerIds);
-}
-
 /** "Yellow tees", "Yellow & red tees". */
 export const describeTees = (round) =>
   capitalise(`${joinWords(round.tees.map((tee) => tee.name))} tees`);
@@ -82,8 +56,7 @@ export function describeOptions({ format, options, players }) {
   const allowance = getAllowancePercent(format, players.length);
   return [
     options.isCourseRated && `Course-rated handicaps at ${allowance}%.`,
-    options.isOffLowest && 'Match strokes are off the lowest handicap.',
+    options.isOffLowest &&
+      'The match is off the lowest handicap; net totals and points are off full handicaps.',
   ].filter(Boolean);
 }
-
-export const isSameName = (name, otherName) => name.toLowerCase() === otherName.toLowerCase();

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { roundPropType } from '../../constants/round.constants.js';
 import { SIDES } from '../../golf/index.js';
 import { describeHoleConcession } from '../../helpers/roundStanding.helper.js';
-import { formatSideName } from '../../helpers/roundText.helper.js';
+import { formatSideName } from '../../helpers/playerNames.helper.js';
 import ActionButton from '../ActionButton.jsx';
 import AppDialog from '../AppDialog.jsx';
 import AppText from '../AppText.jsx';

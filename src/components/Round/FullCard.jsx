@@ -1,11 +1,7 @@
 import { roundPropType } from '../../constants/round.constants.js';
 import { scoreStoredRound } from '../../golf/index.js';
-import {
-  describeOptions,
-  formatPoints,
-  formatTotal,
-  getShortName,
-} from '../../helpers/roundText.helper.js';
+import { getShortName } from '../../helpers/playerNames.helper.js';
+import { describeOptions, formatPoints, formatTotal } from '../../helpers/roundText.helper.js';
 import Footnote from '../Footnote.jsx';
 import CardGrids from './CardGrids.jsx';
 import FigureStrip from './FigureStrip.jsx';

@@ -13,6 +13,8 @@ import AppText from '../AppText.jsx';
 import DistanceStrip from '../Course/DistanceStrip.jsx';
 
 const FULL_HEADER_MIN_HEIGHT = 844;
+// The largest scale at which par, stroke index and length share a line on the narrowest phone.
+const FIGURES_MAX_SCALE = 1.5;
 
 const HoleHeader = ({ roundId, teeName, number, par, strokeIndex, yards }) => {
   const navigation = useNavigation();
@@ -27,7 +29,12 @@ const HoleHeader = ({ roundId, teeName, number, par, strokeIndex, yards }) => {
         <AppText role="heading" variant={isCompact ? 'titleSmall' : 'title'} color="onAccent">
           {`Hole ${number}`}
         </AppText>
-        <AppText variant="bodyStrong" color="onAccent" style={layoutStyles.shrink}>
+        <AppText
+          variant="bodyStrong"
+          color="onAccent"
+          maxFontSizeMultiplier={FIGURES_MAX_SCALE}
+          style={layoutStyles.shrink}
+        >
           {joinDetails([`Par ${par}`, `SI ${strokeIndex}`, length])}
         </AppText>
       </View>

@@ -1,7 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { roundPropType } from '../../constants/round.constants.js';
-import { formatSideName } from '../../helpers/roundText.helper.js';
+import { formatSideName } from '../../helpers/playerNames.helper.js';
 import { styles } from '../../styles/round/dialog.styles.js';
 import AppText from '../AppText.jsx';
 import ChoicePill from '../ChoicePill.jsx';

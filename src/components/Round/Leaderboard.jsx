@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { LEADERBOARD_COLUMNS, roundPropType } from '../../constants/round.constants.js';
+import { scoreStoredRound } from '../../golf/index.js';
 import { listRankedCards } from '../../helpers/roundStanding.helper.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
@@ -12,6 +13,8 @@ const Leaderboard = ({ round }) => {
   const { isLargeText, isNarrow } = useLayoutSize();
   const isStacked = isLargeText || isNarrow;
   const cards = listRankedCards(round);
+  const { match } = scoreStoredRound(round);
+  const isWinner = (card) => (match ? card.side === match.winner : card.position === 1);
   return (
     <Card padding="none">
       {!isStacked && (
@@ -34,7 +37,7 @@ const Leaderboard = ({ round }) => {
             key={card.id}
             card={card}
             rankedField={round.format === 'stroke' ? 'net' : 'points'}
-            isHighlighted={cards.length > 1 && card.position === 1}
+            isHighlighted={cards.length > 1 && isWinner(card)}
             isStacked={isStacked}
           />
         ))}

@@ -11,6 +11,7 @@ import PageScroll from '../PageScroll.jsx';
 import PinnedBar from '../PinnedBar.jsx';
 import TopBar from '../TopBar.jsx';
 import RoundInProgressNotice from './RoundInProgressNotice.jsx';
+import SetupCourseRating from './SetupCourseRating.jsx';
 import SetupDateAndHoles from './SetupDateAndHoles.jsx';
 import SetupFormat from './SetupFormat.jsx';
 import SetupPlayerDialog from './SetupPlayerDialog.jsx';
@@ -42,6 +43,7 @@ const NewRoundForm = ({ sources }) => {
           dispatch={dispatch}
           onEditPlayer={setEditedIndex}
         />
+        <SetupCourseRating round={round} dispatch={dispatch} />
       </PageScroll>
       <PinnedBar isStacked>
         {sidesProblem && (

@@ -3,10 +3,10 @@ import { countScoreTypes, SCORE_TYPES, scoreStoredRound } from '../../golf/index
 import FigureStrip from './FigureStrip.jsx';
 
 const LABELS = {
-  birdie: 'Birdie or better',
-  par: 'Par',
-  bogey: 'Bogey',
-  double: 'Double or worse',
+  birdie: 'Birdies',
+  par: 'Pars',
+  bogey: 'Bogeys',
+  double: 'Doubles+',
 };
 
 const OwnerScoreCounts = ({ round }) => {

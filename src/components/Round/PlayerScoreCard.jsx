@@ -23,21 +23,18 @@ const PlayerScoreCard = (props) => {
   const { name, isPlayed } = props;
   const layout = chooseLayout(useLayoutSize());
   const isStacked = layout === 'stacked';
+  const totalsText = totals ? <AppText variant="smallStrong">{totals}</AppText> : null;
   return (
     <Card role="group" aria-label={name} style={[styles.card, isNext && styles.next]}>
-      <View style={[isStacked ? layoutStyles.wrappingRow : layoutStyles.row, layoutStyles.spread]}>
-        <View style={[layoutStyles.row, layoutStyles.shrink]}>
+      <View style={layoutStyles.row}>
+        <View style={[layoutStyles.row, layoutStyles.fill]}>
           {side && <SideBadge side={side} />}
-          <AppText
-            variant="bodyStrong"
-            numberOfLines={isStacked ? undefined : 1}
-            style={layoutStyles.shrink}
-          >
+          <AppText variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
             {name}
           </AppText>
           <StrokeDots count={strokesReceived} />
         </View>
-        {totals ? <AppText variant="smallStrong">{totals}</AppText> : null}
+        {!isStacked && totalsText}
       </View>
       <View style={isStacked ? styles.stackedEntry : styles.entry}>
         <View
@@ -58,6 +55,7 @@ const PlayerScoreCard = (props) => {
         </View>
         <StrokeStepper layout={layout} {...stepperProps} />
       </View>
+      {isStacked && totalsText}
     </Card>
   );
 };

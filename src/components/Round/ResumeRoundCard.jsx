@@ -5,8 +5,8 @@ import { ROUTES } from '../../constants/routes.constants.js';
 import { FORMAT_NAMES } from '../../golf/index.js';
 import { describeStanding } from '../../helpers/roundStanding.helper.js';
 import { formatRoundDate, joinDetails } from '../../helpers/roundText.helper.js';
+import useHole from '../../hooks/course/useHole.js';
 import useClubToday from '../../hooks/round/useClubToday.js';
-import useClubContent from '../../hooks/useClubContent.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 import { styles } from '../../styles/round/resumeRoundCard.styles.js';
@@ -21,11 +21,10 @@ const ResumeRoundCard = ({ round }) => {
   const navigation = useNavigation();
   const { isLargeText, isNarrow } = useLayoutSize();
   const today = useClubToday();
-  const hole = useClubContent('holes').data?.find(({ number }) => number === round.currentHole);
+  const { hole } = useHole(round.currentHole);
   const eyebrow = joinDetails([
-    round.date !== today && formatRoundDate(round.date, 'D MMM'),
     `Hole ${round.currentHole}`,
-    FORMAT_NAMES[round.format],
+    round.date === today ? FORMAT_NAMES[round.format] : formatRoundDate(round.date, 'ddd D MMM'),
   ]);
   return (
     <Touchable

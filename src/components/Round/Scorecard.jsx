@@ -3,7 +3,11 @@ import { useEffect, useRef } from 'react';
 import { ScrollView } from 'react-native';
 import { roundPropType } from '../../constants/round.constants.js';
 import { listRoundHoles, scoreStoredRound } from '../../golf/index.js';
-import { describeHoleConcession, describeStanding } from '../../helpers/roundStanding.helper.js';
+import {
+  describeHoleConcession,
+  describePendingHole,
+  describeStanding,
+} from '../../helpers/roundStanding.helper.js';
 import useScorecard from '../../hooks/round/useScorecard.js';
 import { styles } from '../../styles/round/scorecard.styles.js';
 import Page from '../Page.jsx';
@@ -25,7 +29,8 @@ const Scorecard = ({ round, initialView }) => {
   }, [round.currentHole, view]);
 
   const { match } = scoreStoredRound(round);
-  const holes = listRoundHoles(round);
+  const teeName = round.players.find((player) => player.isOwner)?.tee ?? round.tee;
+  const holes = listRoundHoles(round, teeName);
   const holeIndex = holes.findIndex((hole) => hole.number === round.currentHole);
   const isHoleView = view === 'hole';
   const concession = isHoleView ? describeHoleConcession(round) : null;
@@ -39,10 +44,10 @@ const Scorecard = ({ round, initialView }) => {
       />
       <ScrollView ref={scrollRef} contentContainerStyle={styles.content}>
         <SaveFailureNotice />
-        {isHoleView && <HoleHeader roundId={round.id} teeName={round.tee} {...holes[holeIndex]} />}
+        {isHoleView && <HoleHeader roundId={round.id} teeName={teeName} {...holes[holeIndex]} />}
         <StandingBar
           text={describeStanding(round)}
-          caption={concession}
+          caption={concession ?? describePendingHole(round)}
           leader={match?.winner ?? match?.leader}
           canConcede={isHoleView && canConcede}
           onOpenDialog={openDialog}

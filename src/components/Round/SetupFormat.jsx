@@ -1,56 +1,40 @@
 import PropTypes from 'prop-types';
 import { roundPropType } from '../../constants/round.constants.js';
-import { FORMAT_NAMES, FORMATS, getAllowancePercent } from '../../golf/index.js';
-import RowCard from '../RowCard.jsx';
+import { FORMAT_NAMES, FORMATS } from '../../golf/index.js';
+import Card from '../Card.jsx';
+import DetailRow from '../DetailRow.jsx';
 import SectionHeading from '../SectionHeading.jsx';
 import SegmentedControl from '../SegmentedControl.jsx';
 import SwitchRow from '../SwitchRow.jsx';
 
 const FORMAT_OPTIONS = FORMATS.map((value) => ({ value, label: FORMAT_NAMES[value] }));
+const OFF_LOWEST_TITLE = 'Strokes off the lowest handicap';
 
-function describeCourseRating({ format, players }) {
-  const text = `Slope and course rating, at ${getAllowancePercent(format, players.length)}%`;
-  return format === 'match' ? `${text}, off the lowest handicap` : text;
-}
-
-/** The format, and the handicap options that apply to it and to the tees in play. */
-const SetupFormat = ({ round, dispatch }) => {
-  const { isCourseRated, isOffLowest } = round.options;
-  const offersOffLowest = round.format === 'match' && !isCourseRated;
-  const offersCourseRating = round.tees.every((tee) => tee.rating);
-  const setOptions = (changes) => dispatch({ type: 'setOptions', changes });
-  return (
-    <>
-      <SectionHeading title="Format" variant="label" />
-      <SegmentedControl
-        label="Format"
-        options={FORMAT_OPTIONS}
-        value={round.format}
-        onChange={(format) => dispatch({ type: 'setFields', changes: { format } })}
-      />
-      {(offersOffLowest || offersCourseRating) && (
-        <RowCard>
-          {offersCourseRating && (
-            <SwitchRow
-              title="Course-rated handicaps"
-              caption={describeCourseRating(round)}
-              value={isCourseRated}
-              onChange={(value) => setOptions({ isCourseRated: value })}
-            />
-          )}
-          {offersOffLowest && (
-            <SwitchRow
-              title="Strokes off the lowest handicap"
-              caption="The others get the difference in shots"
-              value={isOffLowest}
-              onChange={(value) => setOptions({ isOffLowest: value })}
-            />
-          )}
-        </RowCard>
-      )}
-    </>
-  );
-};
+const SetupFormat = ({ round, dispatch }) => (
+  <>
+    <SectionHeading title="Format" variant="label" />
+    <SegmentedControl
+      label="Format"
+      options={FORMAT_OPTIONS}
+      value={round.format}
+      onChange={(format) => dispatch({ type: 'setFields', changes: { format } })}
+    />
+    {round.format === 'match' && (
+      <Card padding="horizontal">
+        {round.options.isCourseRated ? (
+          <DetailRow title={OFF_LOWEST_TITLE} caption="Always on with course-rated handicaps" />
+        ) : (
+          <SwitchRow
+            title={OFF_LOWEST_TITLE}
+            caption="The others get the difference in shots"
+            value={round.options.isOffLowest}
+            onChange={(isOffLowest) => dispatch({ type: 'setOptions', changes: { isOffLowest } })}
+          />
+        )}
+      </Card>
+    )}
+  </>
+);
 
 SetupFormat.propTypes = { round: roundPropType.isRequired, dispatch: PropTypes.func.isRequired };
 

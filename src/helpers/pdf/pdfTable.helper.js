@@ -8,9 +8,6 @@ import {
 } from '../cardTable.helper.js';
 import { html } from './markup.helper.js';
 
-// Above this many rows, as with several tees, the rows tighten to keep the card on one page.
-const MAX_SPACIOUS_ROW_COUNT = 13;
-
 const TOTAL_COLUMNS = [
   { key: 'total', label: 'Total' },
   { key: 'net', label: 'Net' },
@@ -67,8 +64,8 @@ export function renderCardTable(round, distanceUnit) {
   const headings = columns.map(
     ({ hole, label }) => html`<td class="${hole ? 'hole' : 'total'}">${label}</td>`,
   );
-  const density = rows.length > MAX_SPACIOUS_ROW_COUNT ? 'dense' : 'spacious';
-  return html`<table class="${density} holes-${round.holeSet}">
+
+  return html`<table class="holes-${round.holeSet}">
     <tr class="row-heading">
       <th>Hole</th>
       ${headings}

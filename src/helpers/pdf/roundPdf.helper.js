@@ -14,6 +14,7 @@ import { html, trustMarkup } from './markup.helper.js';
 import { renderCardTable, renderMark } from './pdfTable.helper.js';
 
 const MAX_FILE_STEM_LENGTH = 60;
+const LONG_CLUB_NAME_LENGTH = 28;
 
 // The blades of the Marram mark.
 const MARK_PATHS = [
@@ -38,7 +39,7 @@ function renderHeader(round) {
       ${MARK_PATHS.map((path) => html`<path d="${path}" />`)}
     </svg>
     <div class="club">
-      <h1>${round.clubName}</h1>
+      <h1 class="${round.clubName.length > LONG_CLUB_NAME_LENGTH && 'long'}">${round.clubName}</h1>
       <p>${subtitle}</p>
     </div>
     <div class="result">
@@ -80,6 +81,8 @@ function renderSignature(card, round) {
 /** One self-contained A4 landscape page. `fonts` is `[{ family, weight, base64 }]`. */
 export function buildRoundHtml(round, { distanceUnit = 'yards', fonts = [] } = {}) {
   const signatures = scoreStoredRound(round).players.map((card) => renderSignature(card, round));
+  // Each extra tee can add three rows, so the page tightens to stay on one sheet.
+  const density = round.tees.length > 1 ? 'dense' : 'spacious';
   const style = trustMarkup(`<style>${buildPdfStylesheet(fonts)}</style>`);
   return html`<!doctype html>
     <html lang="en-GB">
@@ -88,7 +91,7 @@ export function buildRoundHtml(round, { distanceUnit = 'yards', fonts = [] } = {
         <title>${round.clubName} scorecard, ${formatRoundDate(round.date, 'D MMMM YYYY')}</title>
         ${style}
       </head>
-      <body>
+      <body class="${density}">
         ${renderHeader(round)}
         <main>${renderCardTable(round, distanceUnit)} ${renderLegend(round)}</main>
         <p class="notes">${listResultNotes(round).join(' ')}</p>

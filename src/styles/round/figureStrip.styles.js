@@ -11,7 +11,7 @@ export const styles = StyleSheet.create({
   },
   titleBeside: { width: 62, alignSelf: 'center', paddingLeft: spacing.md },
   titleAbove: { width: '100%', paddingHorizontal: spacing.md },
-  item: { flexGrow: 1, flexBasis: 0, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  item: { flexGrow: 1, flexBasis: 0, paddingHorizontal: spacing.xs },
   divided: { borderLeftWidth: 1, borderLeftColor: colors.divider },
   halfWidth: { flexBasis: '50%' },
 });

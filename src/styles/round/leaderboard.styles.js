@@ -14,5 +14,10 @@ export const styles = StyleSheet.create({
   highlighted: { backgroundColor: colors.accentTint },
   position: { minWidth: spacing.lg + 2 },
   figure: { width: 48, alignItems: 'flex-end' },
-  stackedFigure: { flexGrow: 1, alignItems: 'center' },
+  stackedFigure: {
+    flexGrow: 1,
+    alignSelf: 'stretch',
+    justifyContent: 'space-between',
+    alignItems: 'center',
+  },
 });

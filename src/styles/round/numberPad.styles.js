@@ -7,7 +7,8 @@ export const styles = StyleSheet.create({
   pad: { flexDirection: 'row', flexWrap: 'wrap', margin: -KEY_INSET },
   target: { width: '20%', padding: KEY_INSET },
   key: {
-    height: sizes.button,
+    flexGrow: 1,
+    minHeight: sizes.button,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

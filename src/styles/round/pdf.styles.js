@@ -30,7 +30,7 @@ const PAGE_RULES = `
   .legend .mark { width: 16px; height: 16px; margin: 0; }
   .match-key { margin-left: auto; }
   .notes { margin-top: 6px; }
-  .signatures { display: flex; gap: 28px; margin-top: auto; padding-top: 36px; }
+  .signatures { display: flex; gap: 28px; margin-top: auto; padding-top: 30px; }
   .signature { flex: 0 1 320px; padding-top: 6px; border-top: 1px solid ${colors.ink}; }
   h3 { font-size: 13px; }
   footer { margin-top: 12px; }`;
@@ -41,6 +41,7 @@ const HEADER_RULES = `
   .logo { background: ${colors.accent}; fill: ${colors.sandStrong}; }
   .club { flex: 1; font-size: 14px; }
   h1 { font: 600 30px/1.2 Fraunces, Georgia, serif; }
+  h1.long { font-size: 20px; }
   h2 { font-size: 16px; }
   .result { display: flex; align-items: center; gap: 20px; max-width: 44%; }
   .result { padding: 9px 18px; border-radius: 14px; background: ${colors.sand}; }
@@ -54,21 +55,25 @@ const TABLE_RULES = `
   th { width: 164px; padding: 0 8px; font-weight: inherit; line-height: 1.15; text-align: left; }
   table:not(.holes-all) th { width: 300px; }
   td { text-align: center; white-space: nowrap; }
-  tr { height: 27px; color: ${colors.inkSecondary}; }
+  tr { height: 23px; color: ${colors.inkSecondary}; }
   .total { width: 42px; background: ${colors.accentTint}; color: ${colors.ink}; font-weight: 600; }
   table:not(.holes-all) .total { width: 64px; }
   .row-heading { height: 32px; font-weight: 600; }
   .row-heading > * { border-color: ${colors.accent}; }
   .row-heading, .row-heading .total { background: ${colors.accent}; color: ${colors.onAccent}; }
   .row-par, .row-strokes, .row-match { color: ${colors.ink}; font-weight: 600; }
-  .row-strokes { height: 42px; font-size: 13px; }
-  .row-strokes .hole { padding-bottom: 6px; }
+  .row-strokes { height: 38px; }
+  .row-strokes .hole { padding-bottom: 5px; font-size: 13px; }
   .row-points { background: ${colors.background}; }
-  .row-match { height: 36px; }
-  .side { font-weight: 400; white-space: nowrap; }
-  .dense tr { height: 17px; font-size: 11px; }
+  .row-match { height: 32px; }
+  .side { font-weight: 400; white-space: nowrap; }`;
+
+const DENSE_RULES = `
+  .dense { padding-top: 28px; font-size: 10.5px; }
+  .dense header { margin-bottom: 10px; }
+  .dense h3 { font-size: 11px; }
+  .dense tr { height: 16px; }
   .dense .row-heading, .dense .row-match { height: 24px; }
-  .dense .row-strokes { font-size: 12px; }
   .dense .row-strokes .hole { padding: 1px 0 3px; }`;
 
 const MARK_RULES = `
@@ -85,4 +90,11 @@ const MARK_RULES = `
   .leader-B { background: ${colors.sand}; color: ${colors.sandInk}; }`;
 
 export const buildPdfStylesheet = (fonts) =>
-  [...fonts.map(declareFontFace), PAGE_RULES, HEADER_RULES, TABLE_RULES, MARK_RULES].join('');
+  [
+    ...fonts.map(declareFontFace),
+    PAGE_RULES,
+    HEADER_RULES,
+    TABLE_RULES,
+    DENSE_RULES,
+    MARK_RULES,
+  ].join('');

@@ -12,7 +12,7 @@ export const styles = StyleSheet.create({
   },
   next: { borderColor: colors.accent },
   entry: { flexDirection: 'row', alignItems: 'center' },
-  stackedEntry: { gap: spacing.xs },
-  // One line height for both states, so the keys do not move under the thumb after the first tap.
+  // Text that a tap changes goes below the keys, so they do not move under the thumb.
+  stackedEntry: { flexDirection: 'column-reverse', gap: spacing.xs },
   headline: { lineHeight: typography.figureSmall.lineHeight },
 });

@@ -11,7 +11,13 @@ export const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.sand,
   },
-  standing: { flexGrow: 1, flexShrink: 1, flexBasis: 150, paddingVertical: 2 },
+  standing: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 150,
+    paddingVertical: 2,
+    paddingRight: spacing.xs,
+  },
   actions: { flexDirection: 'row' },
   concede: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingLeft: spacing.sm },
 });
