@@ -9,7 +9,11 @@ import {
 // The range of the World Handicap System.
 const slopeRatingSchema = createIntegerSchema(55, 155);
 
-export const teeNameSchema = createRequiredTextSchema(40);
+// The name is an object key in the app, so it cannot be one such as `constructor`.
+export const teeNameSchema = createRequiredTextSchema(40).refine(
+  (name) => !(name in Object.prototype),
+  'Choose another name',
+);
 
 export const nineRatingSchema = z.object({
   courseRating: createDecimalSchema(20, 45),

@@ -28,13 +28,16 @@ sharp.cache(false);
 
 /** sharp drops all metadata, including the GPS position, unless asked to keep it. */
 async function encodeImage(sourcePath) {
-  const { width, height } = await sharp(sourcePath, { limitInputPixels: false }).metadata();
+  const { width, height, format, exif, xmp } = await sharp(sourcePath, {
+    limitInputPixels: false,
+  }).metadata();
   if (width * height > LIMITS.imagePixels) {
     const megapixels = LIMITS.imagePixels / 1_000_000;
     throw new MediaError(`This picture is larger than the limit of ${megapixels} megapixels`);
   }
   // A file from `club dump` is already encoded; another pass would lose quality and change its URL.
-  if (basename(sourcePath) === `${await hashFile(sourcePath)}.webp`) return readFile(sourcePath);
+  const hasStoredName = basename(sourcePath) === `${await hashFile(sourcePath)}.webp`;
+  if (hasStoredName && format === 'webp' && !exif && !xmp) return readFile(sourcePath);
   return sharp(sourcePath, { autoOrient: true, failOn: 'error' })
     .resize(MAX_STORED_EDGE_PIXELS, MAX_STORED_EDGE_PIXELS, {
       fit: 'inside',

@@ -98,6 +98,15 @@ summary {
   display: none !important;
 }
 
+/* A tap that dismisses a popover must not also press what is behind it. */
+body:has(:popover-open) main {
+  pointer-events: none;
+}
+
+:popover-open {
+  pointer-events: auto;
+}
+
 .icon {
   flex: none;
   width: 20px;

@@ -41,6 +41,12 @@ textarea {
   font-size: 1rem;
 }
 
+select {
+  padding-right: 40px;
+  background: var(--card) url('chevron.svg') no-repeat right 10px center / 20px;
+  appearance: none;
+}
+
 textarea {
   resize: vertical;
 }
@@ -144,6 +150,14 @@ details.card[open] summary .icon {
 
 .field-table tbody th {
   padding-top: 14px;
+}
+
+.field-table [type='time'] {
+  padding-inline: 8px 4px;
+}
+
+.field-table ::-webkit-calendar-picker-indicator {
+  margin: 0;
 }
 
 .position-control {

@@ -3,7 +3,7 @@
 const rejection = document.querySelector('[data-form-rejection]');
 rejection?.focus();
 
-let hasUnsavedInput = false;
+let hasUnsavedInput = rejection !== null;
 let pendingButton = null;
 
 document.addEventListener('input', ({ target }) => {

@@ -164,6 +164,13 @@
   padding: 24px;
 }
 
+@media (max-width: 600px) {
+  .page-header .actions:has(> .button + .button),
+  .page-header .actions > .button {
+    flex-grow: 1;
+  }
+}
+
 @media screen and (min-width: 860px) {
   .shell {
     display: grid;

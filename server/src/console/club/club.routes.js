@@ -1,5 +1,6 @@
 import { Router } from 'express';
 import { saveCourseStatus } from '../../club/club.queries.js';
+import { runContentTransaction } from '../../content/content.queries.js';
 import { createEditor } from '../forms/editor.js';
 import { redirectWithNotice } from '../renderPage.js';
 import { clubEditor } from './club.editor.js';
@@ -11,7 +12,7 @@ export function createClubRouter(dependencies) {
   router.all('/status', createEditor(dependencies, courseStatusEditor));
 
   router.post('/status/delete', async (request, response) => {
-    await saveCourseStatus(dependencies.db, null);
+    await runContentTransaction(dependencies.db, (tx) => saveCourseStatus(tx, null));
     redirectWithNotice(response, '/console', 'Course status withdrawn');
   });
   return router;

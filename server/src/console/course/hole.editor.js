@@ -7,7 +7,7 @@ import { greenSchema, hazardNameSchema, holeDetailsSchema } from '../../course/c
 import { createOptionalGroupSchema } from '../forms/forms.schema.js';
 import { COURSE_LINK } from './courseLink.js';
 
-const SPARE_HAZARD_COUNT = 2;
+const SPARE_HAZARD_COUNT = 4;
 const MAX_SPREAD_YARDS = 1000;
 
 /** Catches a mistyped digit, a lost minus sign, or latitude and longitude the wrong way round. */

@@ -22,7 +22,7 @@ export const scorecardEditor = {
 
   describeForm: ({ holes }) => ({
     title: 'Pars and stroke indexes',
-    subtitle: "From the club's card. A tee that has its own gets them on its page.",
+    subtitle: "As on the club's card. Where a set of tees differs, add that with its lengths.",
     backLink: COURSE_LINK,
     sections: [describeHoleTable(holes, COLUMNS)],
     schema: z.object({ holes: createHolesSchema(holes) }),

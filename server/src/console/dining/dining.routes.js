@@ -38,9 +38,12 @@ function createItemsRouter(dependencies) {
 
   router.post('/:itemId/delete', async (request, response) => {
     const { restaurantId, itemId } = request.params;
-    await runContentTransaction(db, (tx) =>
-      removeMenuItems(tx, restaurantId, [itemId], clock.now()),
-    );
+    await runContentTransaction(db, async (tx) => {
+      // Storing the displayed order first keeps a section in place when its first item goes.
+      const ids = (await listMenuItems(tx, restaurantId)).map(({ id }) => id);
+      await reorderRows(tx, 'menu_items', ids);
+      if (ids.includes(itemId)) await removeMenuItems(tx, restaurantId, [itemId], clock.now());
+    });
     redirectWithNotice(response, getMenuLink({ id: restaurantId }).path, 'Item deleted');
   });
   return router;
