@@ -1,12 +1,13 @@
 import { HOLE_COUNT } from '../../../common/limits.js';
 import { sumBy, sumPar } from '../arithmetic.js';
 import { listHoleNumbers } from '../roundHoles.js';
+import { countScoreTypes } from '../scoreTypes.js';
 import { getMean, MINIMUM_ROUNDS } from './figures.js';
 
 const HOLE_NUMBERS = listHoleNumbers({ holeSet: 'all' });
 const PARS = [3, 4, 5];
 
-const isHoledOut = (hole) => hole.strokes !== null;
+const isHoledOut = (hole) => !hole.isPickUp;
 
 /** The holes that satisfy `predicate`, and the number of cards that they come from. */
 function collectHoles(cards, predicate) {
@@ -22,7 +23,7 @@ function getStrokeAverage(cards, predicate) {
   if (roundCount < MINIMUM_ROUNDS.breakdown) return null;
   return {
     average: getMean(holes, (hole) => hole.strokes),
-    toPar: getMean(holes, (hole) => hole.strokes - hole.par),
+    toPar: getMean(holes, (hole) => hole.toPar),
     roundCount,
   };
 }
@@ -32,10 +33,11 @@ export const getHoleAverage = (cards, holeNumber) =>
   getStrokeAverage(cards, (hole) => hole.number === holeNumber);
 
 export function getParAverages(cards) {
-  return PARS.flatMap((par) => {
+  const averages = PARS.flatMap((par) => {
     const figure = getStrokeAverage(cards, (hole) => hole.par === par);
     return figure ? [{ par, ...figure }] : [];
   });
+  return averages.length > 0 ? averages : null;
 }
 
 /** `best` and `hardest` list every hole that ties, and are empty when all holes do. */
@@ -53,21 +55,13 @@ export function getHoleAverages(cards) {
   return { holes, best: findHolesAt(lowest), hardest: findHolesAt(highest) };
 }
 
-function getScoreCategory({ strokes, par }) {
-  if (strokes === null) return 'pickUps';
-  if (strokes <= par - 2) return 'eagles';
-  if (strokes === par - 1) return 'birdies';
-  if (strokes === par) return 'pars';
-  if (strokes === par + 1) return 'bogeys';
-  return 'worse';
-}
-
+/** `counts` has each score type and `pickUp`. */
 export function getScoreDistribution(cards) {
   const { holes, roundCount } = collectHoles(cards, () => true);
   if (roundCount < MINIMUM_ROUNDS.breakdown) return null;
 
-  const counts = { eagles: 0, birdies: 0, pars: 0, bogeys: 0, worse: 0, pickUps: 0 };
-  for (const hole of holes) counts[getScoreCategory(hole)] += 1;
+  const pickUpCount = holes.filter((hole) => hole.isPickUp).length;
+  const counts = { ...countScoreTypes(holes), pickUp: pickUpCount };
   return { counts, holeCount: holes.length, roundCount };
 }
 

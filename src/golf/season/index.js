@@ -1,4 +1,4 @@
-export { filterCardsWith, MINIMUM_ROUNDS } from './figures.js';
+export { MINIMUM_ROUNDS, roundToTenth } from './figures.js';
 export {
   getEclectic,
   getHoleAverage,
@@ -8,4 +8,4 @@ export {
 } from './holeFigures.js';
 export { getMatchRecord } from './matchRecord.js';
 export { compareNines, compareSeasons, getForm, summariseSeason } from './roundFigures.js';
-export { toSeasonCard, toSeasonCards } from './seasonCard.js';
+export { describeMatch, toSeasonCards } from './seasonCard.js';

@@ -1,6 +1,6 @@
 import { sumBy } from '../arithmetic.js';
 import { HOLES_PER_NINE } from '../constants.js';
-import { filterCardsWith, getAverage, getBest, isBetter, MINIMUM_ROUNDS } from './figures.js';
+import { filterCardsWith, getAverage, getBest, getChange, MINIMUM_ROUNDS } from './figures.js';
 
 export const summariseSeason = (cards) => ({
   roundCount: cards.length,
@@ -11,18 +11,19 @@ export const summariseSeason = (cards) => ({
   bestPoints: getBest(cards, 'points'),
 });
 
-/** The last five complete cards. `difference` from the season is null while they are all of it. */
+/** The last five complete cards. `change` from the season's average is null while they are all of it. */
 export function getForm(cards) {
   const completeCards = filterCardsWith(cards, 'gross');
   if (completeCards.length < MINIMUM_ROUNDS.form) return null;
 
   const recentCards = completeCards.slice(-MINIMUM_ROUNDS.form);
   const average = getAverage(recentCards, 'gross').value;
+  const seasonAverage = getAverage(completeCards, 'gross').value;
   const hasEarlierCards = completeCards.length > recentCards.length;
   return {
     cards: recentCards,
     average,
-    difference: hasEarlierCards ? average - getAverage(cards, 'gross').value : null,
+    change: hasEarlierCards ? getChange('gross', average, seasonAverage) : null,
     roundCount: recentCards.length,
   };
 }
@@ -35,7 +36,7 @@ export function compareNines(cards) {
 
   const getNineAverage = (holes) => ({
     average: sumBy(holes, (hole) => hole.strokes) / roundCount,
-    toPar: sumBy(holes, (hole) => hole.strokes - hole.par) / roundCount,
+    toPar: sumBy(holes, (hole) => hole.toPar) / roundCount,
   });
   const holes = completeCards.flatMap((card) => card.holes);
   return {
@@ -53,11 +54,7 @@ export function compareSeasons(cards, previousCards) {
     const isComparable = [current, previous].every(
       (figure) => figure !== null && figure.roundCount >= MINIMUM_ROUNDS.comparison,
     );
-    if (!isComparable) return { current, previous, change: null };
-    const change = {
-      size: Math.abs(current.value - previous.value),
-      isImprovement: isBetter(measure, current.value, previous.value),
-    };
+    const change = isComparable ? getChange(measure, current.value, previous.value) : null;
     return { current, previous, change };
   }
 

@@ -4,16 +4,17 @@ import { scoreStoredRound } from '../storedRound.js';
 const NO_TOTALS = { gross: null, net: null, points: null };
 
 /** Null for a match that stopped undecided. */
-function getMatchOutcome({ isDecided, winner }, ownerSide) {
+function getMatchOutcome({ isDecided, winner }, side) {
   if (!isDecided) return null;
   if (winner === null) return 'halved';
-  return winner === ownerSide ? 'won' : 'lost';
+  return winner === side ? 'won' : 'lost';
 }
 
-const describeMatch = ({ match, players }, owner) => ({
-  outcome: getMatchOutcome(match, owner.side),
+/** The match in a scored round, from the side of `player`. */
+export const describeMatch = ({ match, players }, player) => ({
+  outcome: getMatchOutcome(match, player.side),
   margin: match.winner && !match.concededBy ? match.text : null,
-  opponentNames: players.filter(({ side }) => side !== owner.side).map(({ name }) => name),
+  opponentNames: players.filter(({ side }) => side !== player.side).map(({ name }) => name),
 });
 
 /**

@@ -1,10 +1,24 @@
+import { lazy, Suspense } from 'react';
 import Page from '../../components/Page.jsx';
-import TopBar from '../../components/TopBar.jsx';
+import PageScroll from '../../components/PageScroll.jsx';
+import SkeletonCards from '../../components/SkeletonCards.jsx';
+import TabHeading from '../../components/TabHeading.jsx';
 
-// TODO: build this screen.
+// The list brings gesture-handler and Reanimated, which no other screen needs.
+const SeasonList = lazy(() => import('../../components/Season/SeasonList.jsx'));
+
 const ScoresScreen = () => (
   <Page>
-    <TopBar title="Scores" />
+    <Suspense
+      fallback={
+        <PageScroll endsAt="tabBar">
+          <TabHeading eyebrow="Your scores" title="Season" />
+          <SkeletonCards />
+        </PageScroll>
+      }
+    >
+      <SeasonList />
+    </Suspense>
   </Page>
 );
 
