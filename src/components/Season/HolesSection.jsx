@@ -26,14 +26,14 @@ const HolesSection = ({ holeAverages }) => {
     caption: formatCount(hole.roundCount, 'round'),
     color: getBarColor(hole, holeAverages),
   }));
+  const tiles = [
+    best.length > 0 && describeTile('Best hole', best),
+    hardest.length > 0 && describeTile('Hardest hole', hardest),
+  ].filter(Boolean);
   return (
     <>
       <SectionHeading title="Hole by hole" detail="average to par, pick-ups left out" />
-      {best.length > 0 && (
-        <StatTiles
-          tiles={[describeTile('Best hole', best), describeTile('Hardest hole', hardest)]}
-        />
-      )}
+      {tiles.length > 0 && <StatTiles tiles={tiles} />}
       <BarList rows={rows} labelWidth={52} captionWidth={68} />
     </>
   );

@@ -6,6 +6,7 @@ import { getMean, MINIMUM_ROUNDS } from './figures.js';
 
 const HOLE_NUMBERS = listHoleNumbers({ holeSet: 'all' });
 const PARS = [3, 4, 5];
+const MAX_TIED_HOLES = 3;
 
 const isHoledOut = (hole) => !hole.isPickUp;
 
@@ -40,7 +41,7 @@ export function getParAverages(cards) {
   return averages.length > 0 ? averages : null;
 }
 
-/** `best` and `hardest` list every hole that ties, and are empty when all holes do. */
+/** `best` and `hardest` list the holes that tie, and are empty when no hole stands out. */
 export function getHoleAverages(cards) {
   const holes = HOLE_NUMBERS.flatMap((number) => {
     const figure = getHoleAverage(cards, number);
@@ -50,8 +51,10 @@ export function getHoleAverages(cards) {
 
   const lowest = Math.min(...holes.map((hole) => hole.toPar));
   const highest = Math.max(...holes.map((hole) => hole.toPar));
-  const findHolesAt = (toPar) =>
-    lowest === highest ? [] : holes.filter((hole) => hole.toPar === toPar);
+  function findHolesAt(toPar) {
+    const tiedHoles = holes.filter((hole) => hole.toPar === toPar);
+    return lowest < highest && tiedHoles.length <= MAX_TIED_HOLES ? tiedHoles : [];
+  }
   return { holes, best: findHolesAt(lowest), hardest: findHolesAt(highest) };
 }
 
