@@ -119,6 +119,10 @@
   max-width: 800px;
 }
 
+.page-header {
+  overflow-wrap: anywhere;
+}
+
 .page-heading {
   display: flex;
   flex-wrap: wrap;
