@@ -9,6 +9,7 @@ import { createCourseRouter } from './course/course.routes.js';
 import { createDiningRouter } from './dining/dining.routes.js';
 import { createErrorPageHandler } from './errorPage.js';
 import { createFormParser } from './forms/parseForm.js';
+import { createImportsRouter } from './imports/imports.routes.js';
 import { createOverviewRouter } from './overview/overview.routes.js';
 import { createPinsRouter } from './pins/pins.routes.js';
 import { createPromotionsRouter } from './promotions/promotions.routes.js';
@@ -65,6 +66,7 @@ export function createConsoleRouter(dependencies) {
   router.use('/promotions', createPromotionsRouter(dependencies));
   router.use('/menus', createDiningRouter(dependencies));
   router.use('/course', createCourseRouter(dependencies));
+  router.use('/imports', createImportsRouter(dependencies));
   router.use('/tips', createTipsRouter(dependencies));
   router.use('/staff', createStaffRouter(dependencies));
 

@@ -1,4 +1,5 @@
-const MEGABYTE = 1024 * 1024;
+import { describeSizeLimit } from '../media/mediaFiles.js';
+
 const MAX_QUOTE_LENGTH = 40;
 const MAX_SHOWN_MESSAGES = 40;
 const listFormat = new Intl.ListFormat('en-GB');
@@ -21,8 +22,7 @@ export function createReport() {
   };
 }
 
-export const createSizeError = (maxBytes) =>
-  new ImportError(`The file is larger than the limit of ${maxBytes / MEGABYTE} MB.`);
+export const createSizeError = (maxBytes) => new ImportError(describeSizeLimit(maxBytes));
 
 export const formatList = (values) => listFormat.format(values.map(String));
 

@@ -30,7 +30,7 @@ function toHoleRecord(hole, projection) {
 
 /**
  * Reads an OpenStreetMap GeoJSON export into `holes`, with `errors` and `warnings`, and the
- * `courses`, `lines`, `route` and `shapes` behind them. Options: `courseName`, and `mapping`, a
+ * `courses`, `lines`, `route` and `projection` behind them. Options: `courseName`, and `mapping`, a
  * list of `[line id, hole number or "ignore"]`. Throws ImportError if the file holds no course.
  */
 export function readCourse(bytes, { courseName, mapping = [] } = {}) {
@@ -61,6 +61,6 @@ export function readCourse(bytes, { courseName, mapping = [] } = {}) {
     course,
     lines,
     route,
-    shapes,
+    projection,
   };
 }

@@ -20,6 +20,11 @@ const HEADING_PATTERNS = [
   ['allergens', /^(allergens?|contains)$/],
 ];
 const ROLES = [...HEADING_PATTERNS.map(([role]) => role), ...DIETARY_TAGS, 'ignore'];
+const ROLES_BY_OPTIONAL_FIELD = {
+  description: ['description'],
+  priceText: ['price'],
+  dietaryTags: ['tags', 'allergens', ...DIETARY_TAGS],
+};
 
 function recogniseHeading(heading) {
   const key = toKey(heading);
@@ -71,12 +76,19 @@ export function readLayout(rows, mapping) {
       address,
       heading,
       index,
+      isRecognised: Boolean(recogniseHeading(heading)),
       role: mappedRole ? parseRole(mappedRole) : recogniseHeading(heading),
       samples: listSamples(bodyRows.map(({ cells }) => cells[index])),
     };
   });
   return { header, bodyRows, columns };
 }
+
+/** Lists the optional fields of a menu item that no column supplies. */
+export const listAbsentFields = (columns) =>
+  Object.keys(ROLES_BY_OPTIONAL_FIELD).filter(
+    (field) => !columns.some(({ role }) => ROLES_BY_OPTIONAL_FIELD[field].includes(role)),
+  );
 
 export function reportRoleProblems(columns, report) {
   const selectColumns = (role) => columns.filter((column) => column.role === role);

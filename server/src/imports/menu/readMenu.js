@@ -2,7 +2,13 @@ import { menuItemSchema } from '../../dining/dining.schema.js';
 import { createReport, formatList, quoteText } from '../report.js';
 import { reportUnmatchedColumns } from '../sheet/columns.js';
 import { readSheet } from '../sheet/readSheet.js';
-import { countValues, createHeadingTest, readLayout, reportRoleProblems } from './layout.js';
+import {
+  countValues,
+  createHeadingTest,
+  listAbsentFields,
+  readLayout,
+  reportRoleProblems,
+} from './layout.js';
 import { createPriceReader } from './prices.js';
 import { createTagReader } from './tagReader.js';
 
@@ -120,6 +126,7 @@ export async function readMenu(bytes, options = {}) {
     warnings: report.warnings,
     ...sheet,
     columns,
+    absentFields: listAbsentFields(columns),
     customMarks,
     hasBarePrices,
   };

@@ -56,7 +56,7 @@ function countsHoles({ cells }) {
 
 /**
  * Finds the card in a sheet, with holes in rows or in columns, and returns it with holes in rows:
- * `columns`, each `{ address, heading, role, cells, samples }`, and the `titles` before the header.
+ * `columns`, each with its `address`, `heading`, `role` and `cells`, and the `titles` around them.
  */
 export function readLayout(sheetRows, mapping) {
   const orientations = listOrientations(sheetRows).map((orientation) => ({
@@ -83,6 +83,7 @@ export function readLayout(sheetRows, mapping) {
     return {
       address,
       heading,
+      isRecognised: Boolean(recogniseHeading(heading)),
       role: mappedRole ? parseRole(mappedRole, heading) : recogniseHeading(heading),
       cells,
       samples: listSamples(cells.map(({ text }) => text)),

@@ -63,10 +63,13 @@ export function chooseWomensTees({ tees, womensTees }, report) {
       '--womens-tees NAME,NAME',
     );
   }
-  for (const tee of chosen.filter((name) => tees.length > 0 && !tees.includes(name))) {
-    report.addError(`The card has no tee ${quoteText(tee)}, only ${formatList(tees)}.`);
+  const unknownTees = chosen.filter((tee) => tees.length > 0 && !tees.includes(tee));
+  for (const tee of unknownTees) {
+    report.addWarning(
+      `The women's values cannot go to ${quoteText(tee)}: the card's tees are ${formatList(tees)}.`,
+    );
   }
-  return chosen;
+  return chosen.filter((tee) => !unknownTees.includes(tee));
 }
 
 /** Reports pars and stroke indexes whose tees are unclear. */

@@ -6,7 +6,8 @@ export const HEADER_SEARCH_ROWS = 40;
 const MAX_HEADING_LENGTH = 60;
 const ALPHABET = 'ABCDEFGHIJKLMNOPQRSTUVWXYZ';
 
-function formatColumnLetters(index) {
+/** Returns A for 0, Z for 25 and AA for 26. */
+export function formatColumnLetters(index) {
   const prefixIndex = Math.floor(index / ALPHABET.length) - 1;
   const prefix = prefixIndex < 0 ? '' : formatColumnLetters(prefixIndex);
   return prefix + ALPHABET[index % ALPHABET.length];
