@@ -4,8 +4,10 @@ import { LIMITS, SIGN_IN_CODE } from '../../common/limits.js';
 import { profileSchema } from '../../common/profile.schema.js';
 import { parseHandicapIndex } from '../golf/index.js';
 
+const NAME_MESSAGE = 'Enter your name';
+
 const { name, phone, handicapIndex } = profileSchema.shape;
-const requiredName = name.min(1, 'Enter your name');
+const requiredName = name.min(1, NAME_MESSAGE);
 
 const toNullIfBlank = (text) => text.trim() || null;
 
@@ -30,7 +32,13 @@ export const accountFormSchema = z.object({
   handicapIndex: z.preprocess(parseHandicapIndex, handicapIndex),
 });
 
-export const draftFormSchema = accountFormSchema.extend({
-  name,
-  email: z.preprocess(toNullIfBlank, emailSchema.nullable()).transform((email) => email ?? ''),
-});
+/** A draft may be empty, but its details need a name that says whose they are. */
+export const draftFormSchema = accountFormSchema
+  .extend({
+    name,
+    email: z.preprocess(toNullIfBlank, emailSchema.nullable()).transform((email) => email ?? ''),
+  })
+  .refine((draft) => draft.name !== '' || (draft.phone === null && draft.handicapIndex === null), {
+    path: ['name'],
+    message: NAME_MESSAGE,
+  });

@@ -53,8 +53,7 @@ export const ATTEMPT_NOTICES = {
     tone: 'sand',
     icon: 'help-circle-outline',
     title: 'Your booking is unconfirmed',
-    message:
-      "The club hasn't answered yet. We'll keep checking and show the result in My Bookings.",
+    message: "We're still checking with the club. The answer will be in My Bookings.",
   },
   notReceived: {
     tone: 'danger',

@@ -59,6 +59,7 @@ export function guestReducer(guest, action) {
       return { ...guest, unsyncedChanges: omitEqualFields(guest.unsyncedChanges, action.changes) };
     case 'sessionExpired':
       return { ...guest, token: null };
+    case 'draftDiscarded':
     case 'signedOut':
       return SIGNED_OUT_GUEST;
     default:

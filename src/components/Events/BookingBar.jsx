@@ -33,7 +33,17 @@ const BookingBar = ({ event, booking, form, now }) => {
   const isUnconfirmed = attempt?.status === 'unconfirmed';
   const isBusy = attempt?.status === 'sending';
   if (!offer && !isUnconfirmed && !isBusy) {
-    return <SummaryBar notice={describeUnavailability(event, now)} />;
+    return (
+      <SummaryBar
+        notice={describeUnavailability(event, now)}
+        summary={{ title: 'Any questions?', caption: 'The club can help' }}
+        action={{
+          label: 'Contact the club',
+          mode: 'secondary',
+          onPress: () => navigation.navigate(ROUTES.CLUB),
+        }}
+      />
+    );
   }
 
   const action = isUnconfirmed

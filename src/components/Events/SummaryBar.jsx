@@ -29,7 +29,11 @@ const SummaryBar = ({ notice, summary, action }) => {
       {action && (
         <View style={layoutStyles.row}>
           <View style={styles.summary}>
-            {summary.title ? <AppText variant="bodyStrong">{summary.title}</AppText> : null}
+            {summary.title ? (
+              <AppText variant="bodyStrong" numberOfLines={2}>
+                {summary.title}
+              </AppText>
+            ) : null}
             <AppText variant="caption" color="inkMuted">
               {summary.caption}
             </AppText>

@@ -5,11 +5,12 @@ import useProfile from '../../hooks/profile/useProfile.js';
 import ActionButton from '../ActionButton.jsx';
 import AppText from '../AppText.jsx';
 import FailureNotice from '../Events/FailureNotice.jsx';
+import SwitchRow from '../SwitchRow.jsx';
 import EmailField from './EmailField.jsx';
 
 const EmailStep = ({ signIn }) => {
-  const { email: draftEmail } = useProfile().profile;
-  const typedEmail = useWatch({ control: signIn.control, name: 'email' });
+  const { email: draftEmail, name: draftName } = useProfile().profile;
+  const { email: typedEmail, isDraftOwner } = useWatch({ control: signIn.control });
   const isOtherGuest = draftEmail !== '' && typedEmail.trim().toLowerCase() !== draftEmail;
   const warning = `Signing in with this address removes the details saved here for ${draftEmail}.`;
   return (
@@ -24,6 +25,14 @@ const EmailStep = ({ signIn }) => {
         enterKeyHint="send"
         onSubmitEditing={signIn.submitStep}
       />
+      {draftName !== '' && draftEmail === '' && (
+        <SwitchRow
+          title={`I'm ${draftName}`}
+          caption="If not, the details saved on this phone are removed"
+          value={isDraftOwner}
+          onChange={signIn.setIsDraftOwner}
+        />
+      )}
       <FailureNotice />
       <ActionButton label="Send code" isBusy={signIn.isBusy} onPress={signIn.submitStep} />
     </>

@@ -36,8 +36,8 @@ const PreferenceRows = () => {
           title="Event notifications"
           caption={
             isSignedIn
-              ? 'The club tells you about new events by e-mail'
-              : 'Once you sign in, the club tells you about new events by e-mail'
+              ? 'By e-mail, when the club announces an event'
+              : 'By e-mail, once you have signed in'
           }
           value={notifications.isOn}
           onChange={notifications.setSwitch}

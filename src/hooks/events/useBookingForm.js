@@ -1,20 +1,35 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { getBookingOffer } from '../../helpers/bookingOffer.helper.js';
 import { bookingFormSchema } from '../../helpers/guestForms.schema.js';
+import { describeFailure } from '../../helpers/refusal.helper.js';
 import useGuest from '../profile/useGuest.js';
 import useGuestStores from '../profile/useGuestStores.js';
 import useServiceAction from '../profile/useServiceAction.js';
 import useSignIn from '../profile/useSignIn.js';
+import useToast from '../useToast.js';
 
 /** Party size, note and the request to book `event`, with sign-in on the way when it is needed. */
 const useBookingForm = (event, booking, now) => {
   const { bookingsStore } = useGuestStores();
   const attempt = useGuest().attempts.find(({ eventId }) => eventId === event.id);
   const signIn = useSignIn();
-  const { runAction, clearFailure, failure } = useServiceAction(bookingsStore.submitBooking);
+  const navigation = useNavigation();
+  const { showError } = useToast();
+  const { runAction, clearFailure, failure } = useServiceAction(async (request) => {
+    try {
+      await bookingsStore.submitBooking(request);
+    } catch (error) {
+      // A guest who has left the screen must still hear of a refusal.
+      if (!navigation.isFocused()) {
+        showError(`${request.eventTitle} wasn't booked. ${describeFailure(error).title}`);
+      }
+      throw error;
+    }
+  });
   const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(bookingFormSchema),
     mode: 'onChange',

@@ -9,7 +9,7 @@ import useGuestStores from './useGuestStores.js';
 import useProfile from './useProfile.js';
 import useServiceAction from './useServiceAction.js';
 
-const EMPTY_VALUES = { email: '', code: '', name: '' };
+const EMPTY_VALUES = { email: '', isDraftOwner: true, code: '', name: '' };
 
 /** Requests a code for `email`, and resolves to the seconds until another can be requested. */
 async function requestCode(clubService, email) {
@@ -77,6 +77,7 @@ const useSignIn = () => {
 
   async function verifyCode({ code }) {
     verifiedToken.current ??= (await clubService.verifyCode(sentCode.email, code)).token;
+    if (!form.getValues('isDraftOwner')) await guestStore.dispatch({ type: 'draftDiscarded' });
     await guestStore.signIn(verifiedToken.current);
     setSentCode(null);
     if (getProfile().name) finishSignIn();
@@ -121,6 +122,7 @@ const useSignIn = () => {
     isBusy,
     submitStep,
     changeCode,
+    setIsDraftOwner: (isDraftOwner) => form.setValue('isDraftOwner', isDraftOwner),
     resendCode: () => runAction(() => sendCode(sentCode)),
     changeEmail: () => setSentCode(null),
     closeDialog,
