@@ -55,12 +55,13 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
   }
 
   /**
-   * `request` is `{ eventId, eventTitle, partySize, note, isWaitingList }`. Rejects only when the
-   * request certainly booked nothing; an unknown outcome leaves an `unconfirmed` attempt.
+   * `request` is `{ eventId, eventTitle, partySize, note, isWaitingList }`. Resolves to its
+   * idempotency key. Rejects only when the request certainly booked nothing; an unknown outcome
+   * leaves an `unconfirmed` attempt.
    */
   async function submitBooking(request) {
     const previous = getGuest().attempts.find(({ eventId }) => eventId === request.eventId);
-    if (previous?.status === 'sending') return;
+    if (previous?.status === 'sending') return previous.idempotencyKey;
 
     const isRetry = previous !== undefined && isSameRequest(previous, request);
     const idempotencyKey = isRetry ? previous.idempotencyKey : ids.createId();
@@ -81,6 +82,7 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
       await dispatch({ type: isAnswered ? 'attemptRemoved' : 'attemptUnanswered', idempotencyKey });
       if (isRefused) throw error;
     }
+    return idempotencyKey;
   }
 
   /**

@@ -3,7 +3,6 @@ import { bookingPropType, eventPropType } from '../../constants/eventPropTypes.c
 import { cachedQueryPropType } from '../../constants/propTypes.constants.js';
 import { ROUTES } from '../../constants/routes.constants.js';
 import useBookingForm from '../../hooks/events/useBookingForm.js';
-import useConfirmationRedirect from '../../hooks/events/useConfirmationRedirect.js';
 import useNow from '../../hooks/useNow.js';
 import AppText from '../AppText.jsx';
 import DetailRow from '../DetailRow.jsx';
@@ -25,7 +24,6 @@ const EventPage = ({ query, event, booking }) => {
   const navigation = useNavigation();
   const now = useNow();
   const form = useBookingForm(event, booking, now);
-  useConfirmationRedirect(form.attempt, booking);
   const isUnconfirmed = !booking && form.attempt?.status === 'unconfirmed';
   const isFormShown = !booking && !isUnconfirmed && form.offer !== null;
 

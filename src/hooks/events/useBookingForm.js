@@ -11,17 +11,21 @@ import useGuestStores from '../profile/useGuestStores.js';
 import useServiceAction from '../profile/useServiceAction.js';
 import useSignIn from '../profile/useSignIn.js';
 import useToast from '../useToast.js';
+import useConfirmationRedirect from './useConfirmationRedirect.js';
 
 /** Party size, note and the request to book `event`, with sign-in on the way when it is needed. */
 const useBookingForm = (event, booking, now) => {
   const { bookingsStore } = useGuestStores();
   const attempt = useGuest().attempts.find(({ eventId }) => eventId === event.id);
+  const [sentKey, setSentKey] = useState(attempt?.idempotencyKey);
+  useConfirmationRedirect(booking, sentKey);
+
   const signIn = useSignIn();
   const navigation = useNavigation();
   const { showError } = useToast();
   const { runAction, clearFailure, failure } = useServiceAction(async (request) => {
     try {
-      await bookingsStore.submitBooking(request);
+      setSentKey(await bookingsStore.submitBooking(request));
     } catch (error) {
       // A guest who has left the screen must still hear of a refusal.
       if (!navigation.isFocused()) {

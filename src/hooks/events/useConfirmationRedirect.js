@@ -1,21 +1,20 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { ROUTES } from '../../constants/routes.constants.js';
 import useCapabilities from '../useCapabilities.js';
 
-/** Replaces the screen with the booking's page when `attempt` becomes `booking` while it is shown. */
-const useConfirmationRedirect = (attempt, booking) => {
+/** Replaces the screen with the page of `booking` if the request `idempotencyKey` created it. */
+const useConfirmationRedirect = (booking, idempotencyKey) => {
   const { haptics } = useCapabilities();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const awaitedKey = useRef(null);
+  const bookingId = booking && booking.idempotencyKey === idempotencyKey ? booking.id : null;
 
   useEffect(() => {
-    awaitedKey.current = isFocused ? (attempt?.idempotencyKey ?? awaitedKey.current) : null;
-    if (!awaitedKey.current || booking?.idempotencyKey !== awaitedKey.current) return;
+    if (!bookingId || !isFocused) return;
     haptics.playSuccess();
-    navigation.replace(ROUTES.BOOKING, { bookingId: booking.id });
-  }, [attempt, booking, haptics, isFocused, navigation]);
+    navigation.replace(ROUTES.BOOKING, { bookingId });
+  }, [bookingId, haptics, isFocused, navigation]);
 };
 
 export default useConfirmationRedirect;

@@ -25,8 +25,9 @@ export async function pressLabel(label) {
   await flushUpdates();
 }
 
+/** Where a dialog repeats a label of the page under it, the dialog's field is the last. */
 export async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
+  fireEvent.changeText(screen.getAllByLabelText(label).at(-1), text);
   await flushUpdates();
 }
 

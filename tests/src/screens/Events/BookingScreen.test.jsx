@@ -104,7 +104,7 @@ test('a booking moves to Past when its event ends', async () => {
 });
 
 test("Home's next booking opens its page", async () => {
-  const { scenario, booking } = await openBooking();
+  const { booking } = await openBooking();
   await pressText('Done');
   await pressText(booking.reference);
   expect(screen.getByText('Give this reference at the door.')).toBeOnTheScreen();
