@@ -21,7 +21,7 @@ import { createPromotionSchema } from '../promotions/promotions.schema.js';
 import { reorderRows } from './content.queries.js';
 import { describeRecord } from './loadErrors.js';
 import { buildNaturalKey, matchRecords } from './matchRecords.js';
-import { parseRecord } from './parseRecord.js';
+import { parseRecord, storeMediaFields } from './parseRecord.js';
 
 const RESTAURANT_MESSAGE = 'Give the id or name of a restaurant that is published or in this file';
 
@@ -63,8 +63,13 @@ export async function loadPromotions(context, inputs) {
   });
 }
 
-export async function loadEvents(context, inputs) {
-  if (inputs.length === 0) return;
+export async function loadEvents(context, events) {
+  if (events.length === 0) return;
+  // Pictures are encoded before the events are locked, so that no booking waits for that.
+  const inputs = [];
+  for (const [index, event] of events.entries()) {
+    inputs.push(await storeMediaFields(context, describeRecord('events', index, event), event));
+  }
   const storedIds = (await listEvents(context.tx)).map(({ id }) => id);
   await loadList(context, {
     listName: 'events',

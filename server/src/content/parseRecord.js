@@ -29,7 +29,7 @@ function resolveSourcePath(sourceDirectory, filePath) {
 }
 
 /** A copy of `input` in which each media path is replaced by the URL of its stored file. */
-async function storeMediaFields({ mediaDirectory, sourceDirectory, errors }, record, input) {
+export async function storeMediaFields({ mediaDirectory, sourceDirectory, errors }, record, input) {
   const result = { ...input };
   for (const [field, storeFile] of Object.entries(STORE_BY_MEDIA_FIELD)) {
     if (!isFilePath(input[field])) continue;
