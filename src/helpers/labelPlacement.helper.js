@@ -1,26 +1,27 @@
 import {
   doBoxesOverlap,
   getBoxCentre,
+  interpolatePoint,
   isInsideBox,
   measureDistance,
   padBox,
-  sampleLine,
 } from '../golf/course/plane.js';
 
 // In screen points.
 const LABEL_GAP = 3;
 const ANCHOR_CLEARANCE = 8;
-const HORIZONTAL_OFFSETS = [-24, -8, 4, 14, 24, 40, 62];
+const HORIZONTAL_OFFSETS = [14, 24, 4, -8, 40, -24, 62];
 const VERTICAL_OFFSETS = [0, -12, 12, -24, 24, -40, 40, -58, 58];
 
 // In points of leader length.
-const COSTS = { coveredMarker: 30, compactWidth: 35, coveredLine: 50, wrongSide: 60, crossing: 80 };
+const COSTS = { coveredMarker: 30, compactWidth: 26, coveredLine: 50, wrongSide: 60, crossing: 80 };
 
 const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 const containsAny = (box, points) => points.some((point) => isInsideBox(point, box));
 
-const sampleLeader = (leader) => sampleLine(leader, 6);
+const sampleLeader = ([start, end]) =>
+  [0.2, 0.4, 0.6, 0.8].map((fraction) => interpolatePoint(start, end, fraction));
 
 /** Boxes of one size on both sides of `anchor`, kept within `bounds`, each with its leader line. */
 function listCandidates(anchor, { width, height }, bounds) {
@@ -51,12 +52,17 @@ function isFree({ box }, { obstacles, anchors, placedLabels }) {
   );
 }
 
-function computeCost({ box, leader }, label, scene) {
-  const leaderPoints = sampleLeader(leader);
+function computeBaseCost({ box, leader }, label) {
   const oppositeSide = getBoxCentre(box).x < label.anchor.x ? 'right' : 'left';
   let cost = measureDistance(...leader);
   if (box.width < label.width) cost += COSTS.compactWidth;
   if (label.side === oppositeSide) cost += COSTS.wrongSide;
+  return cost;
+}
+
+function computeOverlapCost({ box, leader }, scene) {
+  const leaderPoints = sampleLeader(leader);
+  let cost = 0;
   if (containsAny(padBox(box, scene.markerRadius), scene.anchors)) cost += COSTS.coveredMarker;
   if (containsAny(padBox(box, scene.lineClearance), scene.linePoints)) cost += COSTS.coveredLine;
   if (containsAny(box, scene.leaderPoints)) cost += COSTS.crossing;
@@ -67,12 +73,18 @@ function computeCost({ box, leader }, label, scene) {
 
 function findBestCandidate(label, scene) {
   const { anchor, height } = label;
-  const [best] = [...new Set([label.width, label.compactWidth])]
-    .flatMap((width) => listCandidates(anchor, { width, height }, scene.bounds))
-    .filter((candidate) => isFree(candidate, scene))
-    .map((candidate) => ({ candidate, cost: computeCost(candidate, label, scene) }))
-    .sort((first, second) => first.cost - second.cost);
-  return best?.candidate;
+  const candidates = [...new Set([label.width, label.compactWidth])].flatMap((width) =>
+    listCandidates(anchor, { width, height }, scene.bounds),
+  );
+  let best = { candidate: null, cost: Infinity };
+  for (const candidate of candidates) {
+    // This runs on each GPS tick, so the cheap test comes first.
+    const baseCost = computeBaseCost(candidate, label);
+    if (baseCost >= best.cost || !isFree(candidate, scene)) continue;
+    const cost = baseCost + computeOverlapCost(candidate, scene);
+    if (cost < best.cost) best = { candidate, cost };
+  }
+  return best.candidate;
 }
 
 /**

@@ -5,14 +5,17 @@ import { buildAreaPath, buildCurvePath, buildDotPath, buildLinePath } from './sv
 // In metres.
 const CORNER_RADIUS = 8;
 const TEE_CORNER_RADIUS = 2.5;
-const CORRIDOR_WIDTH = 34;
+const TEE_WIDTH = 12;
 const SEMI_ROUGH_WIDTH = 11;
 const COLLAR_WIDTH = 3;
 const STRIPE_WIDTH = 9;
 const STREAM_WIDTH = 3.5;
 const MIN_BEACH_LENGTH = 300;
 
-const MIN_STREAM_STROKE_WIDTH = 5;
+// In screen points.
+const MAX_SEMI_ROUGH_WIDTH = 20;
+const MIN_STREAM_WIDTH = 5;
+
 const STRIPE_SLOPE = 0.35;
 
 function buildStripePath({ width, height }, stripeWidth) {
@@ -55,7 +58,8 @@ export function buildDrawing({ layout, viewport, size, seed }) {
     projectLine(layout.hazards.filter((hazard) => hazard.kind === kind).map(({ point }) => point));
 
   const lineOfPlay = projectLine(layout.lineOfPlay);
-  const corridorWidth = CORRIDOR_WIDTH * scale;
+  const semiRoughWidth = Math.min(MAX_SEMI_ROUGH_WIDTH, SEMI_ROUGH_WIDTH * scale);
+  const corridorWidth = TEE_WIDTH * scale + 2 * semiRoughWidth;
   const water = layout.water.map(projectLine);
   const { wavePath, ...rough } = buildTexture({ seed, size, lineOfPlay, water, corridorWidth });
 
@@ -66,7 +70,7 @@ export function buildDrawing({ layout, viewport, size, seed }) {
       corridorPath: buildCurvePath(lineOfPlay, corridorWidth),
       corridorWidth,
       mownPath: buildPath([...layout.fairways, ...layout.greens, ...layout.tees]),
-      semiRoughWidth: SEMI_ROUGH_WIDTH * scale,
+      semiRoughWidth,
     },
     water: {
       areaPath: buildPath(layout.water),
@@ -75,7 +79,7 @@ export function buildDrawing({ layout, viewport, size, seed }) {
       streamPath: layout.streams
         .map((line) => buildCurvePath(projectLine(line), CORNER_RADIUS * scale))
         .join(''),
-      streamWidth: Math.max(MIN_STREAM_STROKE_WIDTH, STREAM_WIDTH * scale),
+      streamWidth: Math.max(MIN_STREAM_WIDTH, STREAM_WIDTH * scale),
     },
     fairway: {
       areaPath: buildPath(layout.fairways),

@@ -45,7 +45,7 @@ const YardageBook = ({ hole, teeName, unit, children }) => {
       <Footnote icon="gesture-tap">Tap the map to measure to any spot.</Footnote>
       {book.layout.isFairwaySketched && (
         <Footnote>
-          The fairway is a sketch. The tee, green and hazards are placed to scale.
+          This map is a sketch, with the tee, green and hazards in their true positions.
         </Footnote>
       )}
     </>

@@ -86,7 +86,7 @@ export function sketchGreen({ front, back }) {
 
 /** A rectangle around `marker`, which is a point with the `angle` of play. */
 export function sketchTeeBox(marker) {
-  const HALF_DIAGONAL = 7.5;
+  const HALF_DIAGONAL = 6.5;
   const cornerAngles = [0.7, Math.PI - 0.7, Math.PI + 0.7, -0.7];
   return cornerAngles.map((angle) => movePoint(marker, marker.angle + angle, HALF_DIAGONAL));
 }
@@ -95,13 +95,13 @@ export function sketchTeeBox(marker) {
 const getTilt = ({ x, y }) => QUARTER_TURN + 0.6 * Math.sin(x + y);
 
 export const sketchBunker = (point) =>
-  sketchOval(point, { angle: getTilt(point), halfLength: 6.5, halfWidth: 4.2 });
+  sketchOval(point, { angle: getTilt(point), halfLength: 5.2, halfWidth: 3.5 });
 
 export const sketchPond = (point) =>
   sketchOval(point, { angle: getTilt(point), halfLength: 15, halfWidth: 10, waviness: 0.12 });
 
 export const sketchStream = ({ x, y }) =>
-  [-24, -18, -12, -6, 0, 6, 12, 18, 24].map((offset) => ({
+  [-32, -24, -16, -8, 0, 8, 16, 24, 32].map((offset) => ({
     x: x + offset,
-    y: y + 2.5 * Math.sin(offset / 7),
+    y: y + 3.5 * Math.sin(offset / 10),
   }));

@@ -63,6 +63,7 @@ const HoleGuideScreen = () => {
     <Page>
       <TopBar
         title={formatHoleTitle(hole)}
+        titleLineLimit={1}
         subtitle={formatHoleFigures(hole, teeName, unit)}
         action={roundId ? { label: 'Card', onPress: openScorecard } : undefined}
       />

@@ -10,23 +10,22 @@ const MIN_MAP_HEIGHT = 400;
 export const getMapHeight = (windowHeight) =>
   Math.max(MIN_MAP_HEIGHT, Math.round(windowHeight * 0.58));
 
-/** Where the hole and each control lie on a map. The panel's height is its upper limit. */
+/** The controls keep to the left column, clear of the hole. The panel's height is its maximum. */
 export function getMapBoxes({ width, height }) {
   const holeLeft = PANEL.left + PANEL.width;
   const chipTop = height - spacing.sm - CHIP.height;
-  const buttonLeft = width - spacing.md - BUTTON.width;
-  const buttonTop = height - spacing.md - BUTTON.height;
+  const buttonTop = chipTop - spacing.sm - BUTTON.height;
   return {
-    panel: { ...PANEL, height: chipTop - PANEL.top },
+    panel: { ...PANEL, height: buttonTop - PANEL.top },
     hole: {
       left: holeLeft,
-      top: spacing.xl,
+      top: spacing.xxl,
       width: width - holeLeft - spacing.md,
-      height: chipTop - spacing.xl - spacing.xs,
+      height: chipTop - spacing.xxl - spacing.xs,
     },
-    chip: { left: spacing.md, top: chipTop, ...CHIP },
-    zoomButton: { left: buttonLeft, top: buttonTop, ...BUTTON },
-    clearButton: { left: buttonLeft, top: buttonTop - BUTTON.height - spacing.sm, ...BUTTON },
+    chip: { left: PANEL.left, top: chipTop, ...CHIP },
+    zoomButton: { left: PANEL.left, top: buttonTop, ...BUTTON },
+    clearButton: { left: PANEL.left + BUTTON.width + spacing.sm, top: buttonTop, ...BUTTON },
   };
 }
 

@@ -1,0 +1,102 @@
+import { METRES_PER_YARD } from '../../../../common/geometry.js';
+import { classifyHazard } from '../../../../src/golf/course/hazardKinds.js';
+import { buildHoleLayout } from '../../../../src/golf/course/holeLayout.js';
+import { isInsideRing, measureDistance } from '../../../../src/golf/course/plane.js';
+import { buildHole } from '../../../fixtures/clubContent.js';
+import { offsetPosition } from '../../../fixtures/holePositions.js';
+
+const hole = buildHole(1);
+const locateFromTee = (north, east) => offsetPosition(hole.tee, { north, east });
+
+const buildGreen = (centre, { north = 0, east = 0 }) => ({
+  front: offsetPosition(centre, { north: -north, east: -east }),
+  centre,
+  back: offsetPosition(centre, { north, east }),
+});
+
+const buildRing = (centre) =>
+  [{ north: 5 }, { east: 5 }, { north: -5 }, { east: -5 }, { north: 5 }]
+    .map((offset) => offsetPosition(centre, offset))
+    .map(({ lat, lng }) => [lng, lat]);
+
+describe('a hole that plays due west', () => {
+  const layout = buildHoleLayout({
+    ...hole,
+    green: buildGreen(locateFromTee(0, -390), { east: -15 }),
+    hazards: [{ name: 'Bunker', ...locateFromTee(20, -200) }],
+  });
+
+  test('has its green straight above the tee, at its true distance', () => {
+    expect(layout.green.centre.x).toBeCloseTo(0);
+    expect(layout.green.centre.y).toBeCloseTo(-390 * METRES_PER_YARD);
+  });
+
+  test('has a hazard to the north on its right', () => {
+    expect(layout.hazards[0].point.x).toBeCloseTo(20 * METRES_PER_YARD);
+    expect(layout.hazards[0].side).toBe('right');
+  });
+});
+
+describe('a hole with no outlines', () => {
+  test('gets a green around its centre', () => {
+    const { green, greens } = buildHoleLayout(hole);
+
+    expect(isInsideRing(green.centre, greens[0])).toBe(true);
+  });
+
+  test('gets a bunker around each bunker point', () => {
+    const { hazards, bunkers } = buildHoleLayout(hole);
+
+    expect(isInsideRing(hazards[0].point, bunkers[0])).toBe(true);
+  });
+
+  test("gets its dogleg from the green's axis and the card length", () => {
+    const { frame, lineOfPlay } = buildHoleLayout({
+      ...hole,
+      lengthsByTee: { white: 400 },
+      green: buildGreen(locateFromTee(250 + 120, 90), { north: 12, east: 9 }),
+    });
+
+    expect(measureDistance(lineOfPlay[1], frame.toPoint(locateFromTee(250)))).toBeLessThan(1);
+  });
+
+  test('stays straight when its green faces the tee, whatever the card length', () => {
+    expect(buildHoleLayout({ ...hole, lengthsByTee: { white: 430 } }).lineOfPlay).toHaveLength(2);
+  });
+});
+
+describe('a hole with outlines', () => {
+  test('gets no sketch of a bunker that is outlined', () => {
+    const outlines = { bunkers: [buildRing(hole.hazards[0])] };
+
+    expect(buildHoleLayout({ ...hole, outlines }).bunkers).toHaveLength(1);
+  });
+
+  test('gets no fairway when it is a par 3 without one', () => {
+    const parThree = buildHole(3);
+    const outlines = { greens: [buildRing(parThree.green.centre)] };
+
+    expect(buildHoleLayout({ ...parThree, outlines }).fairways).toEqual([]);
+  });
+
+  test('has a longer tee behind the start of its line of play', () => {
+    const lineOfPlay = [hole.tee, hole.green.centre].map(({ lat, lng }) => [lng, lat]);
+    const lengthsByTee = { black: 420, white: 390 };
+
+    const { teeMarkers } = buildHoleLayout({ ...hole, lengthsByTee, outlines: { lineOfPlay } });
+
+    expect(teeMarkers[0].point.y).toBeCloseTo(30 * METRES_PER_YARD);
+  });
+});
+
+test.each([
+  ['Left fairway bunker', 'bunker'],
+  ['Burn bunker', 'bunker'],
+  ['Mill Burn', 'stream'],
+  ['POND', 'water'],
+  ['Gorse', 'trees'],
+  ['Out of bounds', 'other'],
+  ['Seat', 'other'],
+])('classifies the hazard "%s" as %s', (name, expectedKind) => {
+  expect(classifyHazard(name).kind).toBe(expectedKind);
+});
