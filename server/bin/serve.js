@@ -5,7 +5,8 @@ import { readSettings } from '../src/settings.js';
 
 if (existsSync('.env')) process.loadEnvFile();
 
-const logger = pino();
+// Asynchronous, so that a request does not wait for its log line. pino flushes on exit.
+const logger = pino(pino.destination({ sync: false }));
 
 function waitForSignal() {
   return new Promise((resolve) => {

@@ -17,8 +17,6 @@ CREATE TABLE events (
   cancel_cutoff timestamptz NOT NULL,
   is_cancelled boolean NOT NULL DEFAULT false,
   announced_at timestamptz,
-  -- Detects conflicting edits. Bookings do not increment it.
-  version integer NOT NULL DEFAULT 1,
   CONSTRAINT events_never_oversold CHECK (places_sold BETWEEN 0 AND capacity)
 );
 

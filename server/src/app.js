@@ -35,6 +35,8 @@ const HELMET_OPTIONS = {
   },
 };
 
+const PRIVATE_PATHS = ['/auth', '/bookings', '/profile', '/unsubscribe'];
+
 function forbidCaching(request, response, next) {
   response.setHeader('Cache-Control', 'no-store');
   next();
@@ -61,16 +63,15 @@ export function createApp({ db, changeListener, clock, settings, logger }) {
     response.set('Cache-Control', 'no-store').json({ status: 'ok' });
   });
 
+  app.use(PRIVATE_PATHS, forbidCaching);
+  // The busiest routers come first.
   app.use(createEventsRouter(dependencies));
-  app.use(createContentRouter(dependencies));
-  app.use(createOpenApiRouter(dependencies));
-
-  // The routes below respond with one guest's data.
-  app.use(forbidCaching);
   app.use(createBookingsRouter(dependencies));
+  app.use(createContentRouter(dependencies));
   app.use(createAuthRouter(dependencies));
   app.use(createProfileRouter(dependencies));
   app.use(createUnsubscribeRouter(dependencies));
+  app.use(createOpenApiRouter(dependencies));
 
   app.use((request) => {
     throw new Problem('not_found', `No route matches ${request.method} ${request.path}`);

@@ -1,4 +1,4 @@
-import { formatClubTime } from '../club/clubTime.js';
+import { formatCachedClubTime } from '../events/cachedClubTime.js';
 import { presentEvent } from '../events/events.presenter.js';
 
 /** Converts a booking row and its event's row to the API's Booking record. */
@@ -11,7 +11,7 @@ export function presentBooking({ booking, event }, now) {
     note: booking.note,
     reference: booking.reference,
     status: booking.status,
-    createdAt: formatClubTime(booking.createdAt, event.timeZone),
+    createdAt: formatCachedClubTime(booking.createdAt, event.timeZone),
     waitingPosition: booking.waitingPosition,
     idempotencyKey: booking.idempotencyKey,
     event: presentEvent(event, now),

@@ -8,6 +8,8 @@ import { createClubRouter } from './club/club.routes.js';
 import { createCourseRouter } from './course/course.routes.js';
 import { createDiningRouter } from './dining/dining.routes.js';
 import { createErrorPageHandler } from './errorPage.js';
+import { createRejectedMailRouter } from './events/activity.routes.js';
+import { createEventsConsoleRouter } from './events/events.routes.js';
 import { createFormParser } from './forms/parseForm.js';
 import { createImportsRouter } from './imports/imports.routes.js';
 import { createOverviewRouter } from './overview/overview.routes.js';
@@ -64,6 +66,8 @@ export function createConsoleRouter(dependencies) {
   router.use(createClubRouter(dependencies));
   router.use('/pins', createPinsRouter(dependencies));
   router.use('/promotions', createPromotionsRouter(dependencies));
+  router.use('/events', createEventsConsoleRouter(dependencies));
+  router.use('/rejected-mail', createRejectedMailRouter(dependencies));
   router.use('/menus', createDiningRouter(dependencies));
   router.use('/course', createCourseRouter(dependencies));
   router.use('/imports', createImportsRouter(dependencies));

@@ -15,14 +15,16 @@ export const formatDate = (instant, timeZone) =>
 export const formatDateTime = (instant, timeZone) =>
   `${formatDate(instant, timeZone)}, ${formatTimeOfDay(instant, timeZone)}`;
 
-/** Saturday 10 July 2027, 19:00–22:30 */
-export function formatTimeRange({ startsAt, endsAt }, timeZone) {
-  const start = formatDateTime(startsAt, timeZone);
-  const isOneDay = formatDate(startsAt, timeZone) === formatDate(endsAt, timeZone);
-  return isOneDay
-    ? `${start}–${formatTimeOfDay(endsAt, timeZone)}`
-    : `${start} to ${formatDateTime(endsAt, timeZone)}`;
-}
+export const isOneDay = ({ startsAt, endsAt }, timeZone) =>
+  formatDate(startsAt, timeZone) === formatDate(endsAt, timeZone);
 
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count} ${count === 1 ? singular : plural}`;
+/** 19:00–22:30 */
+export const formatHours = ({ startsAt, endsAt }, timeZone) =>
+  `${formatTimeOfDay(startsAt, timeZone)}–${formatTimeOfDay(endsAt, timeZone)}`;
+
+/** Saturday 10 July 2027, 19:00–22:30 */
+export function formatTimeRange(range, timeZone) {
+  return isOneDay(range, timeZone)
+    ? `${formatDate(range.startsAt, timeZone)}, ${formatHours(range, timeZone)}`
+    : `${formatDateTime(range.startsAt, timeZone)} to ${formatDateTime(range.endsAt, timeZone)}`;
+}

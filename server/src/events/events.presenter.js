@@ -1,9 +1,9 @@
 import { getEventStatus } from '../../../common/booking.js';
-import { formatClubTime } from '../club/clubTime.js';
+import { formatCachedClubTime } from './cachedClubTime.js';
 
 /** Converts a row from events.queries.js to the API's Event record. */
 export function presentEvent(event, now) {
-  const formatTime = (instant) => formatClubTime(instant, event.timeZone);
+  const formatTime = (instant) => formatCachedClubTime(instant, event.timeZone);
   return {
     id: event.id,
     title: event.title,

@@ -6,7 +6,7 @@ export const EVENT_COLUMNS = `
   max_party_size AS "maxPartySize", price_text AS "priceText",
   booking_cutoff AS "bookingCutoff", cancel_cutoff AS "cancelCutoff",
   CASE WHEN is_cancelled THEN 'cancelled' ELSE 'open' END AS status,
-  announced_at AS "announcedAt", version, (SELECT time_zone FROM club) AS "timeZone"`;
+  announced_at AS "announcedAt", (SELECT time_zone FROM club) AS "timeZone"`;
 
 export async function listEvents(db) {
   const { rows } = await db.query(`SELECT ${EVENT_COLUMNS} FROM events ORDER BY starts_at, id`);
@@ -42,30 +42,29 @@ export async function lockEvents(transaction, eventIds) {
   return rows;
 }
 
-/** Inserts or updates by `event.id`. An update that changes nothing keeps `version`. */
 export async function upsertEvent(transaction, event) {
-  const values = {
-    title: event.title,
-    description: event.description,
-    venue: event.venue,
-    image_url: event.imageUrl,
-    starts_at: event.startsAt,
-    ends_at: event.endsAt,
-    capacity: event.capacity,
-    max_party_size: event.maxPartySize,
-    price_text: event.priceText,
-    booking_cutoff: event.bookingCutoff,
-    cancel_cutoff: event.cancelCutoff,
-  };
-  const columns = Object.keys(values);
-  const qualifyColumns = (table) => columns.map((column) => `${table}.${column}`).join();
   await transaction.query(
-    `INSERT INTO events (id, ${columns.join()})
+    `INSERT INTO events (id, title, description, venue, image_url, starts_at, ends_at, capacity,
+                         max_party_size, price_text, booking_cutoff, cancel_cutoff)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
      ON CONFLICT (id) DO UPDATE
-     SET (${columns.join()}) = (${qualifyColumns('excluded')}), version = events.version + 1
-     WHERE (${qualifyColumns('events')}) IS DISTINCT FROM (${qualifyColumns('excluded')})`,
-    [event.id, ...Object.values(values)],
+     SET title = $2, description = $3, venue = $4, image_url = $5, starts_at = $6, ends_at = $7,
+         capacity = $8, max_party_size = $9, price_text = $10, booking_cutoff = $11,
+         cancel_cutoff = $12`,
+    [
+      event.id,
+      event.title,
+      event.description,
+      event.venue,
+      event.imageUrl,
+      event.startsAt,
+      event.endsAt,
+      event.capacity,
+      event.maxPartySize,
+      event.priceText,
+      event.bookingCutoff,
+      event.cancelCutoff,
+    ],
   );
 }
 
@@ -78,10 +77,9 @@ export async function addPlacesSold(transaction, eventId, placeCount) {
 }
 
 export async function markEventCancelled(transaction, eventId) {
-  await transaction.query(
-    'UPDATE events SET is_cancelled = true, places_sold = 0, version = version + 1 WHERE id = $1',
-    [eventId],
-  );
+  await transaction.query('UPDATE events SET is_cancelled = true, places_sold = 0 WHERE id = $1', [
+    eventId,
+  ]);
 }
 
 export async function markEventAnnounced(transaction, eventId, now) {

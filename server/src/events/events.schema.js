@@ -30,28 +30,39 @@ function applyDefaultCutoffs(event) {
   return { ...event, bookingCutoff, cancelCutoff: event.cancelCutoff ?? bookingCutoff };
 }
 
-/** What an editor supplies. `placesLeft` is ignored, and so is any `status` but 'cancelled'. */
-export function createEventSchema(timeZone) {
+export function createEventFieldsSchema(timeZone) {
   const instantSchema = createInstantSchema(timeZone);
-  return z
-    .object({
-      id: idSchema.optional(),
-      title: createRequiredTextSchema(200),
-      description: createBlankableTextSchema(10_000),
-      venue: createOptionalTextSchema(200),
-      imageUrl: mediaUrlSchema,
-      startsAt: instantSchema,
-      endsAt: instantSchema,
-      capacity: createIntegerSchema(1, MAX_CAPACITY),
-      maxPartySize: createIntegerSchema(1, 1000),
-      priceText: createBlankableTextSchema(200),
-      bookingCutoff: makeOptional(instantSchema),
-      cancelCutoff: makeOptional(instantSchema),
-      status: statusSchema.optional(),
-    })
-    .superRefine(checkTimeOrder)
-    .transform(applyDefaultCutoffs);
+  return z.object({
+    id: idSchema.optional(),
+    title: createRequiredTextSchema(200),
+    description: createBlankableTextSchema(10_000),
+    venue: createOptionalTextSchema(200),
+    imageUrl: mediaUrlSchema,
+    startsAt: instantSchema,
+    endsAt: instantSchema,
+    capacity: createIntegerSchema(1, MAX_CAPACITY),
+    maxPartySize: createIntegerSchema(1, 1000),
+    priceText: createBlankableTextSchema(200),
+    bookingCutoff: makeOptional(instantSchema),
+    cancelCutoff: makeOptional(instantSchema),
+    status: statusSchema.optional(),
+  });
 }
+
+/** What an editor supplies. `placesLeft` is ignored, and so is any `status` but 'cancelled'. */
+export const createEventSchema = (timeZone) =>
+  createEventFieldsSchema(timeZone).superRefine(checkTimeOrder).transform(applyDefaultCutoffs);
+
+export const eventCancellationSchema = z.object({
+  reason: createBlankableTextSchema(2000),
+  isConfirmed: z.literal(true, 'Tick this to go ahead'),
+});
+
+export const guestMessageSchema = z.object({
+  subject: createRequiredTextSchema(120),
+  body: createRequiredTextSchema(5000),
+  includesWaitingList: z.boolean(),
+});
 
 export const eventParamsSchema = z.object({ id: idSchema });
 

@@ -12,32 +12,19 @@ const getIds = (bookings) => bookings.map((booking) => booking.id);
 const toEpochMinutes = (instant) => Math.floor(instant / 60_000);
 
 // Editors type whole minutes, so a difference in seconds is not a move.
-const hasMoved = (stored, input) =>
+export const hasMoved = (stored, input) =>
   toEpochMinutes(stored.startsAt) !== toEpochMinutes(input.startsAt) ||
   toEpochMinutes(stored.endsAt) !== toEpochMinutes(input.endsAt) ||
   stored.venue !== input.venue;
 
-function assertEditAllowed(stored, input, expectedVersion) {
-  if (expectedVersion !== undefined && stored?.version !== expectedVersion) {
-    throw new Problem(
-      'edit_conflict',
-      'Someone else changed this event while you were editing it.',
-    );
-  }
-  if (stored && input.capacity < stored.placesSold) {
-    const message = `${stored.placesSold} places are already booked for ${stored.title}, so its capacity cannot be lower than that`;
-    throw createFieldProblem('capacity', message);
-  }
-}
-
-/**
- * Creates or updates an event from `input`, as parsed by createEventSchema, and returns its row.
- * With `expectedVersion`, throws `edit_conflict` unless that is still the stored version.
- */
-export async function saveEvent(transaction, input, { now, expectedVersion }) {
+/** Creates or updates an event from `input`, as parsed by createEventSchema, and returns its row. */
+export async function saveEvent(transaction, input, { now }) {
   const eventId = input.id ?? randomUUID();
   const [stored] = await queries.lockEvents(transaction, [eventId]);
-  assertEditAllowed(stored, input, expectedVersion);
+  if (stored && input.capacity < stored.placesSold) {
+    const message = `${stored.placesSold} places are already booked, so the capacity cannot be lower than that`;
+    throw createFieldProblem('capacity', message);
+  }
   await queries.upsertEvent(transaction, { ...input, id: eventId });
 
   if (input.status === 'cancelled') {

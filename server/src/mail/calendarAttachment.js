@@ -1,5 +1,5 @@
 import ical from 'ical-generator';
-import { formatCount } from '../events/eventText.js';
+import { formatCount } from '../formatCount.js';
 
 const REMINDER_SECONDS = 2 * 3600;
 

@@ -36,15 +36,15 @@ export async function recordMailFailure(db, mailId, { message, retrySeconds }) {
   );
 }
 
-/** The oldest `limit` mails whose last attempt failed; each row carries the `totalCount`. */
+/** Up to `limit` mails whose last attempt failed, rejected ones first; each row carries the `totalCount`. */
 export async function listFailingMail(db, limit) {
   const { rows } = await db.query(
-    `SELECT outbox.id, kind, recipient, events.title AS "eventTitle", last_error AS "lastError",
+    `SELECT recipient, events.title AS "eventTitle", last_error AS "lastError",
             created_at AS "createdAt", next_attempt_at IS NULL AS "isRejected",
             count(*) OVER ()::integer AS "totalCount"
      FROM outbox LEFT JOIN events ON events.id = outbox.event_id
      WHERE last_error IS NOT NULL
-     ORDER BY outbox.id LIMIT $1`,
+     ORDER BY "isRejected" DESC, outbox.id LIMIT $1`,
     [limit],
   );
   return rows;

@@ -1,7 +1,5 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { getEvent } from '../../../server/src/events/eventLookup.js';
-import { saveEvent } from '../../../server/src/events/events.service.js';
 import { formatHoursFrom } from '../../fixtures/clubContent.js';
 import { assertProblem } from '../../support/assertProblem.js';
 import { fetchListedEvent, publishEvent } from '../../support/publishEvent.js';
@@ -10,11 +8,6 @@ import { startTestService } from '../../support/testService.js';
 
 const service = await startTestService();
 after(service.stop);
-
-const saveEdit = (input, expectedVersion) =>
-  service.db.runTransaction((transaction) =>
-    saveEvent(transaction, input, { now: service.clock.now(), expectedVersion }),
-  );
 
 test('GET /events is sorted by start', async () => {
   const later = await publishEvent(service);
@@ -65,21 +58,6 @@ test('capacity can be lowered to the places sold and no further', async () => {
   assert.equal((await publishEvent(service, { ...event, capacity: 3 })).status, 'full');
 });
 
-test('an edit based on an outdated version is an edit_conflict', async () => {
-  const stored = await getEvent(service.db, (await publishEvent(service)).id);
-  await saveEdit({ ...stored, title: 'First edit' }, stored.version);
-  await assert.rejects(saveEdit({ ...stored, title: 'Second edit' }, stored.version), {
-    code: 'edit_conflict',
-  });
-});
-
-test('a booking does not conflict with an edit in progress', async () => {
-  const stored = await getEvent(service.db, (await publishEvent(service, { capacity: 24 })).id);
-  await (await createGuest(service)).bookEvent(stored, 2).expect(201);
-  const saved = await saveEdit({ ...stored, capacity: 30 }, stored.version);
-  assert.equal(saved.placesLeft, 28);
-});
-
 test('cancelling an event cancels its confirmed and waiting bookings', async () => {
   const event = await publishEvent(service, { capacity: 1 });
   const guests = await createGuests(service, 2);
@@ -95,4 +73,12 @@ test('cancelling an event cancels its confirmed and waiting bookings', async () 
 test('saving a cancelled event does not reopen it', async () => {
   const event = await publishEvent(service, { status: 'cancelled' });
   assert.equal((await publishEvent(service, { ...event, status: 'open' })).status, 'cancelled');
+});
+
+test('PostgreSQL itself refuses an oversell', async () => {
+  const event = await publishEvent(service);
+  await assert.rejects(
+    service.db.query('UPDATE events SET places_sold = capacity + 1 WHERE id = $1', [event.id]),
+    { constraint: 'events_never_oversold' },
+  );
 });

@@ -33,7 +33,8 @@ test('a confirmation gives the booking in both text and HTML', async () => {
     booking.reference,
     'Hello Alex Morgan',
     'Harvest Supper',
-    'Saturday 10 July 2027, 19:00–22:30',
+    'Saturday 10 July 2027',
+    '19:00–22:30',
     '2 people',
     'One vegetarian',
     'cancel in the app until Sunday 4 July 2027',
@@ -42,6 +43,11 @@ test('a confirmation gives the booking in both text and HTML', async () => {
     assert.ok(confirmation.text.includes(expected), `text lacks ${expected}`);
     assert.ok(confirmation.html.includes(expected), `html lacks ${expected}`);
   }
+});
+
+test('an event that runs past midnight gives both dates', async () => {
+  const { confirmation } = await setUpBooking({ endsAt: '2027-07-11T00:30:00+01:00' });
+  assert.match(confirmation.text, /Ends: Sunday 11 July 2027, 00:30/);
 });
 
 test('19:00 on 10 July in London is 18:00Z in the .ics', async () => {
@@ -79,7 +85,7 @@ test('a move mail gives the old and the new time, across a clock change', async 
   await publishEvent(service, { ...event, ...NOVEMBER_EVENING });
   const mail = await service.waitForMail(guest.email, /^Event moved/);
   assert.match(mail.text, /planned for Saturday 10 July 2027, 19:00/);
-  assert.match(mail.text, /When: Saturday 6 November 2027, 19:00/);
+  assert.match(mail.text, /now on Saturday 6 November 2027, 19:00/);
   assert.equal(readCalendar(mail).DTSTART, '20271106T190000Z');
 });
 

@@ -5,6 +5,7 @@ import { listUpcomingEvents } from '../../events/events.queries.js';
 import { getPromotionPhase } from '../../promotions/promotionPhase.js';
 import { listPromotions } from '../../promotions/promotions.queries.js';
 import { CONDITION_OPTIONS } from '../club/courseStatus.editor.js';
+import { loadActivity } from '../events/activity.routes.js';
 import { renderPage } from '../renderPage.js';
 import { buildChecklist } from './checklist.js';
 import { countContent } from './overview.queries.js';
@@ -31,6 +32,7 @@ export function createOverviewRouter({ db }) {
         counts: await countContent(db),
       }),
       today: await summariseToday(db, now),
+      ...(await loadActivity(db)),
     });
   });
 }

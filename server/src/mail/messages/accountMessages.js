@@ -23,7 +23,7 @@ export const ACCOUNT_MESSAGE_BUILDERS = {
   announcement: ({ event, payload, settings }) => ({
     subject: `New event: ${event.title}`,
     heading: "You're invited",
-    paragraphs: splitParagraphs(event.description),
+    paragraphs: [`Join us for ${event.title}.`, ...splitParagraphs(event.description)],
     details: listEventDetails(event),
     closing: `Book under Events in the app by ${formatDateTime(event.bookingCutoff, event.timeZone)}.`,
     unsubscribeUrl: buildUnsubscribeUrl(settings, payload.guestId),

@@ -1,6 +1,11 @@
 // Mail about one booking. `payload` is the booking as it was when the mail was queued.
 import { formatDateTime, formatTimeRange } from '../../events/eventText.js';
-import { describeCancellationTerms, listBookingDetails, splitParagraphs } from './messageParts.js';
+import {
+  describeCancellationTerms,
+  listBookingDetails,
+  listTimeDetails,
+  splitParagraphs,
+} from './messageParts.js';
 
 /** Only a confirmed booking has a reference to show at the door and a calendar entry. */
 function describeLiveBooking({ event, payload, queuedAt }) {
@@ -17,10 +22,7 @@ function describeLiveBooking({ event, payload, queuedAt }) {
 function describeEndedBooking({ event, payload }) {
   return {
     isCancellation: true,
-    details: [
-      ['When', formatTimeRange(event, event.timeZone)],
-      ['Reference', payload.reference],
-    ],
+    details: [...listTimeDetails(event), ['Reference', payload.reference]],
   };
 }
 
@@ -29,9 +31,16 @@ function describeWaitingDeadline({ bookingCutoff, cancelCutoff, timeZone }) {
   return `The list closes on ${formatDateTime(closesAt, timeZone)}. You can leave it in the app.`;
 }
 
-function describePreviousArrangement(previous, timeZone) {
-  const venueText = previous.venue ? ` (${previous.venue})` : '';
-  return `It was planned for ${formatTimeRange(previous, timeZone)}${venueText}.`;
+function describeMove({ event, payload }) {
+  function describeSchedule(schedule) {
+    const venueText = schedule.venue ? ` (${schedule.venue})` : '';
+    return `${formatTimeRange(schedule, event.timeZone)}${venueText}`;
+  }
+  return [
+    `It is now on ${describeSchedule(event)}.`,
+    `It was planned for ${describeSchedule(payload.previous)}.`,
+    payload.status === 'confirmed' ? 'Your booking still stands.' : 'You are on the waiting list.',
+  ];
 }
 
 export const BOOKING_MESSAGE_BUILDERS = {
@@ -83,16 +92,18 @@ export const BOOKING_MESSAGE_BUILDERS = {
     paragraphs: ['We are sorry: the waiting list closed before there was room for your party.'],
   }),
 
+  waiting_list_removed: (context) => ({
+    ...describeEndedBooking(context),
+    subject: `No longer on the waiting list: ${context.event.title}`,
+    heading: "You're no longer waiting",
+    paragraphs: ['The club has taken your party off the waiting list for this event.'],
+  }),
+
   event_moved: (context) => ({
     ...describeLiveBooking(context),
     subject: `Event moved: ${context.event.title}`,
     heading: 'This event has moved',
-    paragraphs: [
-      describePreviousArrangement(context.payload.previous, context.event.timeZone),
-      context.payload.status === 'confirmed'
-        ? 'Your booking still stands. The new details are below.'
-        : 'You are on the waiting list. The new details are below.',
-    ],
+    paragraphs: describeMove(context),
   }),
 
   event_cancelled: (context) => ({

@@ -1,9 +1,24 @@
-import { formatCount, formatDateTime, formatTimeRange } from '../../events/eventText.js';
+import { formatDate, formatDateTime, formatHours, isOneDay } from '../../events/eventText.js';
+import { formatCount } from '../../formatCount.js';
 
 // A detail is [label, value]. Those with an empty value are not shown.
 
+export function listTimeDetails(event) {
+  const { startsAt, endsAt, timeZone } = event;
+  if (isOneDay(event, timeZone)) {
+    return [
+      ['Date', formatDate(startsAt, timeZone)],
+      ['Time', formatHours(event, timeZone)],
+    ];
+  }
+  return [
+    ['Starts', formatDateTime(startsAt, timeZone)],
+    ['Ends', formatDateTime(endsAt, timeZone)],
+  ];
+}
+
 export const listEventDetails = (event) => [
-  ['When', formatTimeRange(event, event.timeZone)],
+  ...listTimeDetails(event),
   ['Where', event.venue],
   ['Price', event.priceText],
 ];
