@@ -4,7 +4,7 @@ import { colors, spacing } from '../theme/index.js';
 /** Arrangements that recur on every screen. */
 export const layoutStyles = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   stack: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   wrappingRow: {
