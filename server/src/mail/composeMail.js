@@ -7,7 +7,7 @@ import { getClubName, renderHtml, renderText } from './renderMessage.js';
 const MESSAGE_BUILDERS = { ...ACCOUNT_MESSAGE_BUILDERS, ...BOOKING_MESSAGE_BUILDERS };
 
 function getSender(mailFrom, club) {
-  const [{ name, address }] = parseAddresses(mailFrom);
+  const [{ name, address }] = parseAddresses(mailFrom, { flatten: true });
   return { name: name || getClubName(club), address };
 }
 

@@ -1,3 +1,11 @@
+// An expired code, or an announcement whose guest has unsubscribed or whose event is cancelled.
+const IS_OBSOLETE = `
+  expires_at <= now() OR (kind = 'announcement' AND NOT EXISTS (
+    SELECT FROM guests, events
+    WHERE guests.email = outbox.recipient AND guests.notify_events
+      AND events.id = outbox.event_id AND NOT events.is_cancelled
+  ))`;
+
 /** Leases up to `limit` due mails. If the worker dies, they are due again when the lease ends. */
 export async function claimDueMail(db, { limit, leaseSeconds }) {
   const { rows } = await db.query(
@@ -10,7 +18,7 @@ export async function claimDueMail(db, { limit, leaseSeconds }) {
      SET attempt_count = attempt_count + 1, next_attempt_at = now() + make_interval(secs => $2)
      WHERE id IN (SELECT id FROM due)
      RETURNING id, kind, recipient, event_id AS "eventId", payload, created_at AS "createdAt",
-               attempt_count AS "attemptCount", expires_at <= now() AS "isExpired"`,
+               attempt_count AS "attemptCount", (${IS_OBSOLETE}) AS "isObsolete"`,
     [limit, leaseSeconds],
   );
   return rows;

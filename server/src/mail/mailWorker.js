@@ -40,7 +40,7 @@ export function startMailWorker({ db, mailer, settings, logger }) {
   /** Returns whether the mail left the outbox. */
   async function attemptDelivery(mail) {
     try {
-      if (!mail.isExpired) await sendMail(mail);
+      if (!mail.isObsolete) await sendMail(mail);
       await deleteMail(db, mail.id);
       return true;
     } catch (error) {

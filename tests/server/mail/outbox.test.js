@@ -10,6 +10,7 @@ import { startMailWorker } from '../../../server/src/mail/mailWorker.js';
 import { queueAnnouncement, queueSignInCode } from '../../../server/src/mail/outbox.queries.js';
 import { readSettings } from '../../../server/src/settings.js';
 import { waitForEmptyOutbox } from '../../support/databaseState.js';
+import { publishEvent } from '../../support/publishEvent.js';
 import { createTestCluster } from '../../support/serverProcess.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
@@ -17,11 +18,19 @@ const cluster = await createTestCluster();
 const { db } = cluster;
 const settings = readSettings(cluster.environment);
 after(cluster.stop);
-beforeEach(() => db.query('DELETE FROM outbox'));
+beforeEach(() => db.query('DELETE FROM outbox; DELETE FROM guests'));
 
 function queueCode(recipient, code = '123456') {
   const encryptedCode = encryptText(settings.secretKey, code);
   return queueSignInCode(db, recipient, { audience: 'guest', encryptedCode });
+}
+
+/** Returns the announced event. */
+async function queueAnnouncementFor(recipient) {
+  const event = await publishEvent(cluster);
+  await db.query('INSERT INTO guests (email, notify_events) VALUES ($1, true)', [recipient]);
+  await queueAnnouncement(db, event.id);
+  return event;
 }
 
 async function claimRecipients({ limit = 10, leaseSeconds = 600 } = {}) {
@@ -68,8 +77,7 @@ test('a mail is claimed again once its lease has ended', async () => {
 });
 
 test('a sign-in code is claimed before an older announcement', async () => {
-  await db.query(`INSERT INTO guests (email, notify_events) VALUES ('news@example.com', true)`);
-  await queueAnnouncement(db, 'supper');
+  await queueAnnouncementFor('news@example.com');
   await queueCode('urgent@example.com');
   assert.deepEqual(await claimRecipients({ limit: 1 }), ['urgent@example.com']);
 });
@@ -89,6 +97,22 @@ test('a code that expired in the outbox is discarded', async (t) => {
   startWorker(t);
   await waitForEmptyOutbox(cluster);
   assert.deepEqual(cluster.listMail('expired@example.com'), []);
+});
+
+test('an unsent announcement is discarded once its guest has unsubscribed', async (t) => {
+  await queueAnnouncementFor('unsubscribed@example.com');
+  await db.query('UPDATE guests SET notify_events = false');
+  startWorker(t);
+  await waitForEmptyOutbox(cluster);
+  assert.deepEqual(cluster.listMail('unsubscribed@example.com'), []);
+});
+
+test('an unsent announcement is discarded once its event is cancelled', async (t) => {
+  const event = await queueAnnouncementFor('subscribed@example.com');
+  await publishEvent(cluster, { ...event, status: 'cancelled' });
+  startWorker(t);
+  await waitForEmptyOutbox(cluster);
+  assert.deepEqual(cluster.listMail('subscribed@example.com'), []);
 });
 
 test('a 4xx reply is recorded and the mail is scheduled again', async (t) => {

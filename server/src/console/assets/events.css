@@ -37,7 +37,6 @@
   white-space: pre-line;
 }
 
-.inactive-bookings summary {
-  padding: 16px var(--card-padding);
-  font-weight: 600;
+.inactive-bookings .row {
+  padding-inline: 0;
 }
