@@ -103,6 +103,13 @@ test("a tee's coordinates are taken from the phone's position", async () => {
   assert.equal(await page.getByLabel('Tee', { exact: true }).inputValue(), '55.500100, -1.598700');
 });
 
+test('a rough position leaves the coordinates alone', async () => {
+  await setPosition({ lat: 56, lng: -2 }, 80);
+  await locateTee();
+  await page.getByText('good to only 80 m').waitFor();
+  assert.match(await page.getByLabel('Tee', { exact: true }).inputValue(), /^55\.5/);
+});
+
 test('a denied location says how to allow it', async () => {
   await context.grantPermissions([]);
   await locateTee();

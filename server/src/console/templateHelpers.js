@@ -1,5 +1,6 @@
 import mdiPaths from '@mdi/js';
 import { DateTime } from 'luxon';
+import { formatCount } from '../formatCount.js';
 import { listNavigationLinks } from './layout/navigation.js';
 
 /** Inline SVG for a Material Design icon, named as in the app: 'tag-outline'. */
@@ -13,8 +14,7 @@ function renderIcon(name) {
 /** A stored picture at `width` pixels. An external URL is left alone. */
 const getImageUrl = (url, width) => (url.startsWith('/') ? `${url}?w=${width}` : url);
 
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+export { formatCount };
 
 /** The functions that every template has on `it`. Times are shown in `timeZone`. */
 export function createTemplateHelpers(timeZone) {

@@ -9,9 +9,7 @@ import {
 
 const TIME_MESSAGE = 'Enter a time like 08:30';
 
-export const timeOfDaySchema = z
-  .string(TIME_MESSAGE)
-  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
+const timeOfDaySchema = z.string(TIME_MESSAGE).regex(/^([01]\d|2[0-3]):[0-5]\d$/, TIME_MESSAGE);
 
 export const openingPeriodSchema = z.object({
   day: createIntegerSchema(1, 7),

@@ -150,3 +150,9 @@
   flex: none;
   margin-right: -10px;
 }
+
+@media (max-width: 350px) {
+  .table :is(th, td) {
+    padding-inline: 5px;
+  }
+}

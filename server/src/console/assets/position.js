@@ -38,17 +38,23 @@ function describeFailure(error) {
     : 'Your position could not be found. Check that location is switched on, then try again.';
 }
 
-/** Resolves to the message to show. */
-async function fillPosition(input, shouldSubmit) {
-  const { latitude, longitude, accuracy } = await findBestFix();
-  const accuracyText = `${Math.max(1, Math.round(accuracy))} m`;
-  if (accuracy > USABLE_ACCURACY_METRES) {
-    return `Your position is only good to ${accuracyText}. Use a phone in the open, with precise location on.`;
+/** Resolves to a `message`, with `positionText` if the fix is usable. */
+async function readPosition() {
+  try {
+    const { latitude, longitude, accuracy } = await findBestFix();
+    const accuracyText = `${Math.max(1, Math.round(accuracy))} m`;
+    if (accuracy > USABLE_ACCURACY_METRES) {
+      return {
+        message: `Too rough to use: good to only ${accuracyText}. Try a phone in the open, with precise location on.`,
+      };
+    }
+    return {
+      positionText: `${latitude.toFixed(6)}, ${longitude.toFixed(6)}`,
+      message: `Found to within ${accuracyText}.`,
+    };
+  } catch (error) {
+    return { message: describeFailure(error) };
   }
-  input.value = `${latitude.toFixed(6)}, ${longitude.toFixed(6)}`;
-  input.dispatchEvent(new Event('input', { bubbles: true }));
-  if (shouldSubmit) input.form.requestSubmit();
-  return `Found to within ${accuracyText}.`;
 }
 
 document.addEventListener('click', async ({ target }) => {
@@ -59,9 +65,15 @@ document.addEventListener('click', async ({ target }) => {
   const status = container.querySelector('[data-position-status]');
 
   button.setAttribute('aria-busy', 'true');
+  status.classList.remove('field-error');
   status.textContent = 'Stand still. Finding your position…';
-  status.textContent = await fillPosition(input, button.dataset.locate === 'submit').catch(
-    describeFailure,
-  );
+  const { positionText, message } = await readPosition();
   button.removeAttribute('aria-busy');
+  status.classList.toggle('field-error', !positionText);
+  status.textContent = message;
+  if (!positionText) return;
+
+  input.value = positionText;
+  input.dispatchEvent(new Event('input', { bubbles: true }));
+  if (button.dataset.locate === 'submit') input.form.requestSubmit();
 });

@@ -3,11 +3,11 @@ import { z } from 'zod';
 import { emailSchema } from '../../../../common/fields.schema.js';
 import { LIMITS, SIGN_IN_CODE } from '../../../../common/limits.js';
 import { createSignInCodes } from '../../auth/signInCodes.service.js';
+import { formatCount } from '../../formatCount.js';
 import { parseInput } from '../../http/parseInput.js';
 import { Problem } from '../../http/problem.js';
 import { renderPage } from '../renderPage.js';
 import { findStaffByEmail } from '../staff/staff.queries.js';
-import { formatCount } from '../templateHelpers.js';
 
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired. Check it, or send a new one.';
 
