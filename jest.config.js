@@ -10,13 +10,28 @@ const TRANSFORMED_PACKAGES = [
   'color',
 ];
 
-export default {
-  preset: 'jest-expo',
-  roots: ['<rootDir>/tests/src'],
+const defineProject = (platform, root) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  roots: [root],
   testMatch: ['**/*.test.js?(x)'],
   resolver: 'react-native-worklets/jest/resolver.js',
+  // Metro bundles gesture-handler's source. In its CommonJS build, which Jest would resolve, the
+  // worklets plug-in does not recognise the gesture callbacks.
+  moduleNameMapper: {
+    '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   setupFiles: ['react-native-gesture-handler/jestSetup.js'],
   setupFilesAfterEnv: ['<rootDir>/tests/src/support/setup.js'],
   transformIgnorePatterns: [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`],
+});
+
+export default {
+  projects: [
+    defineProject('ios', '<rootDir>/tests/src'),
+    defineProject('android', '<rootDir>/tests/src/entry'),
+  ],
   testTimeout: 120_000,
 };
