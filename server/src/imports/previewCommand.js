@@ -1,9 +1,10 @@
-import { readFile, stat } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { LIMITS } from '../../../common/limits.js';
+import { assertFileSize } from '../media/mediaFiles.js';
 import { readCourse } from './course/readCourse.js';
 import { readMenu } from './menu/readMenu.js';
-import { createSizeError, ImportError, limitMessages } from './report.js';
+import { ImportError, limitMessages } from './report.js';
 import { listUnits } from './scorecard/headings.js';
 import { describeIncompleteCard, describeMissingValues } from './scorecard/missingValues.js';
 import { readScorecard } from './scorecard/readScorecard.js';
@@ -89,7 +90,7 @@ const formatMessage = ({ text, option }) => (option ? `${text} (${option})` : te
  */
 export async function runPreviewCommand(args, output = console) {
   const { importer, path, options } = parseCommandLine(args);
-  if ((await stat(path)).size > importer.maxBytes) throw createSizeError(importer.maxBytes);
+  await assertFileSize(path, importer.maxBytes);
   const { errors, warnings, ...result } = await importer.read(await readFile(path), options);
 
   for (const warning of limitMessages(warnings)) output.error(`Warning: ${formatMessage(warning)}`);

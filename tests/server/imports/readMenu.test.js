@@ -37,6 +37,10 @@ describe('columns', () => {
     assert.deepEqual(await readField('name', 'Tea,2\nPie,8', options), ['Tea', 'Pie']);
   });
 
+  test('are recognised beside an item number and with a note on the price', async () => {
+    assert.deepEqual(await readField('priceText', 'Item #,Item,Price (kr)\n1,Tea,20'), ['20']);
+  });
+
   test('with two prices are joined under their headings', async () => {
     const options = {
       mapping: [
@@ -81,6 +85,11 @@ describe('prices', () => {
   test('take a currency sign only where they are bare numbers', async () => {
     const prices = await readField('priceText', 'Name,Price\nA,4\nB,£5\nC,Free', { currency: '£' });
     assert.deepEqual(prices, ['£4', '£5', 'Free']);
+  });
+
+  test('that are missing are named by row', async () => {
+    const { warnings } = await readText('Section,Name,Price\nHot,Tea,2\nHot,Pie,');
+    assert.equal(joinTexts(warnings), 'Row 3: there is no price.');
   });
 
   test('regain the two decimals that a workbook does not store', async () => {

@@ -75,6 +75,10 @@ test('refuses more than 200 columns', async () => {
   await assert.rejects(readCells('a,'.repeat(201)), /200 columns/);
 });
 
+test('refuses an enormous cell', async () => {
+  await assert.rejects(readCells(`Name\n${'a'.repeat(10_001)}`), /Row 2: a cell has over/);
+});
+
 test('reads the worksheet that has headings, and names the others', async () => {
   const report = createReport();
   const workbook = await toWorkbook({ Notes: [['Ask Jo']], Bar: [['Name', 'Price']] });

@@ -44,6 +44,7 @@ const LAYOUTS = {
     ['Hole', 'Par', 'S.I.', 'Yards', 'Yards'],
     ...HOLE_ROWS,
   ],
+  'a rating beside a tee': replaceCell(ROWS, 0, 3, 'White 71.2/128'),
   'a row of units': [HEADER, ['', '', '', 'yards', 'yards'], ...HOLE_ROWS],
 };
 

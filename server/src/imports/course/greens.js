@@ -1,6 +1,5 @@
 import { METRES_PER_YARD } from '../../../../common/geometry.js';
-import { findMinBy, groupBy } from '../collections.js';
-import { capitalise, formatHoles } from '../report.js';
+import { findMinBy } from '../collections.js';
 import {
   containsPoint,
   findCrossings,
@@ -67,34 +66,39 @@ function measureGreen({ path }, area, centre) {
 }
 
 /** A double green's centroid lies between its holes, and a crescent's lies outside it. */
-function chooseCentre({ path }, area, isShared) {
+function chooseCentre({ number, path }, area, lines, report) {
   const end = path.at(-1);
-  if (!area) return end;
   const centroid = getCentroid(area);
-  const isCentroidUsable = !isShared && containsPoint(area, centroid);
-  return isCentroidUsable || !containsPoint(area, end) ? centroid : end;
+  if (!containsPoint(area, end)) return centroid;
+
+  const sharer = lines.find(
+    (line) => line.number && line.number !== number && containsPoint(area, line.path.at(-1)),
+  );
+  if (sharer) {
+    report.addWarning(
+      `Hole ${number} shares its green with hole ${sharer.number}, so its centre is the end of its own line.`,
+    );
+  }
+  if (sharer || !containsPoint(area, centroid)) return end;
+
+  const offsetYards = Math.round(measureDistance(end, centroid) / METRES_PER_YARD);
+  if (offsetYards > TYPICAL_HALF_DEPTH_YARDS) {
+    report.addWarning(
+      `Hole ${number}'s line ends ${offsetYards} yards from the centre of its green. ` +
+        'If that is a double green, set its front, centre and back after publishing.',
+    );
+  }
+  return centroid;
 }
 
 /** Adds to each line of `route` its `greenArea`, if it has one, and its `green` points. */
 export function addGreens(route, { lines, shapes }, report) {
   const greens = selectShapes(shapes, 'green');
-  const holes = route.map((line) => ({
-    ...line,
-    greenArea:
-      findContaining(greens, line.path.at(-1)) ??
-      findSubstituteGreen(line, { lines, shapes }, report),
-  }));
-
-  const holesByArea = groupBy(holes, ({ greenArea }) => greenArea);
-  for (const [area, sharers] of holesByArea) {
-    if (area && sharers.length > 1) {
-      const names = capitalise(formatHoles(sharers.map(({ number }) => number)));
-      report.addWarning(`${names} share a green. Each one's centre is the end of its own line.`);
-    }
-  }
-  return holes.map((hole) => {
-    const isShared = holesByArea.get(hole.greenArea).length > 1;
-    const centre = chooseCentre(hole, hole.greenArea, isShared);
-    return { ...hole, green: measureGreen(hole, hole.greenArea, centre) };
+  return route.map((line) => {
+    const end = line.path.at(-1);
+    const greenArea =
+      findContaining(greens, end) ?? findSubstituteGreen(line, { lines, shapes }, report);
+    const centre = greenArea ? chooseCentre(line, greenArea, lines, report) : end;
+    return { ...line, greenArea, green: measureGreen(line, greenArea, centre) };
   });
 }

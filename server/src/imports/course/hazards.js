@@ -1,52 +1,55 @@
-import { getCentroid, locatePoint, measureDistance } from './plane.js';
+import {
+  containsPoint,
+  getCentroid,
+  locateCrossings,
+  locatePoint,
+  measureDistance,
+} from './plane.js';
 
 const MIN_METRES_FROM_TEE = 45;
 const GREENSIDE_METRES = 35;
-const CENTRAL_METRES = 6;
-// Hazards of one name closer together than this are one hazard to the golfer.
-const CLUSTER_METRES = 12;
+// Two hazards of one kind that are closer than this are one hazard to the golfer.
+const CLUSTER_METRES_BY_KIND = { bunker: 10, water: 25, stream: 25 };
 
-function describeSide({ distance, isLeft }) {
-  if (distance < CENTRAL_METRES) return '';
-  return isLeft ? 'left' : 'right';
+function markBunker(shape, { path, green }) {
+  const location = locatePoint(getCentroid(shape), path);
+  const isGreenside = measureDistance(location.point, green.centre) <= GREENSIDE_METRES;
+  return [{ ...location, name: isGreenside ? 'Greenside bunker' : 'Bunker' }];
 }
 
-function describePosition(location, { path, green }) {
-  const approach = path.at(-2);
-  const isBehind =
-    measureDistance(approach, location.point) > measureDistance(approach, green.back);
-  const isNearGreen = measureDistance(location.point, green.centre) <= 2 * GREENSIDE_METRES;
-  return isBehind && isNearGreen ? 'behind' : describeSide(location);
-}
-
-function describeHazard(shape, hole) {
-  if (shape.kind !== 'bunker') {
-    const noun = shape.kind === 'water' ? 'Water' : 'Stream';
-    return { ...shape.location, name: `${noun} ${describePosition(shape.location, hole)}`.trim() };
-  }
-  const location = locatePoint(getCentroid(shape), hole.path);
-  const isGreenside = measureDistance(location.point, hole.green.centre) <= GREENSIDE_METRES;
-  const noun = isGreenside ? 'Greenside bunker' : 'Bunker';
-  return { ...location, name: `${noun} ${describePosition(location, hole)}`.trim() };
+function markWater(shape, { path }) {
+  const name = shape.isArea ? 'Water' : 'Stream';
+  const crossings = locateCrossings(shape, path);
+  if (crossings.length === 0) return [{ ...shape.location, name }];
+  // Crossings of an area alternate between its near and far banks.
+  const farBankParity = containsPoint(shape, path[0]) ? 0 : 1;
+  return crossings.map((crossing, index) => ({
+    ...crossing,
+    name: shape.isArea && index % 2 === farBankParity ? 'Water carry' : name,
+  }));
 }
 
 /**
- * Lists a hole's hazards from tee to green, each `{ name, point }`: a bunker at its centroid, and
- * water where the line of play first crosses it or passes closest.
+ * Lists a hole's hazards from tee to green, each with a `name` and a `point`: a bunker at its
+ * centroid, and water wherever the line of play crosses it, or else where it passes closest.
  */
 export function listHazards(hole) {
   const candidates = hole.shapes
-    .filter(({ kind }) => ['bunker', 'water', 'stream'].includes(kind))
-    .map((shape) => describeHazard(shape, hole))
+    .filter(({ kind }) => kind in CLUSTER_METRES_BY_KIND)
+    .flatMap((shape) => {
+      const marks = shape.kind === 'bunker' ? markBunker(shape, hole) : markWater(shape, hole);
+      return marks.map((mark) => ({ ...mark, kind: shape.kind }));
+    })
     .filter(({ along, distance }) => along >= MIN_METRES_FROM_TEE || distance === 0)
     .sort((a, b) => a.along - b.along || a.distance - b.distance);
 
   const hazards = [];
-  for (const { name, point } of candidates) {
+  for (const { kind, name, point } of candidates) {
     const isClustered = hazards.some(
-      (other) => other.name === name && measureDistance(other.point, point) < CLUSTER_METRES,
+      (other) =>
+        other.kind === kind && measureDistance(other.point, point) < CLUSTER_METRES_BY_KIND[kind],
     );
-    if (!isClustered) hazards.push({ name, point });
+    if (!isClustered) hazards.push({ kind, name, point });
   }
   return hazards;
 }

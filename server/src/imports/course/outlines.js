@@ -36,7 +36,7 @@ export function traceShape({ kind, isArea, paths: [path] }, bounds) {
 }
 
 /** Builds a hole's `outlines` record. */
-export function buildOutlines({ path, shapes, greenArea }, { toCoordinates }) {
+export function buildOutlines({ path, shapes, green, greenArea }, { toCoordinates }) {
   const bounds = padBounds(getBounds(path), CLIP_MARGIN_METRES);
   const traceAll = (selected) =>
     selected
@@ -49,6 +49,6 @@ export function buildOutlines({ path, shapes, greenArea }, { toCoordinates }) {
     water: traceAll(selectShapes(shapes, 'water')),
     tees: traceAll(selectShapes(shapes, 'tee')),
     streams: traceAll(selectShapes(shapes, 'stream')),
-    lineOfPlay: path.map(toCoordinates),
+    lineOfPlay: path.with(-1, green.centre).map(toCoordinates),
   };
 }

@@ -36,17 +36,20 @@ export const containsPoint = ({ paths, isArea, bounds }, point) =>
   boundsOverlap(bounds, [...point, ...point]) &&
   booleanPointInPolygon(point, polygon(paths));
 
-export const getCentroid = ({ paths }) => centerOfMass(polygon([paths[0]])).geometry.coordinates;
+export function getCentroid({ paths, bounds }) {
+  const centroid = centerOfMass(polygon([paths[0]])).geometry.coordinates;
+  if (boundsOverlap(bounds, [...centroid, ...centroid])) return centroid;
+  // The signed area of a ring that crosses itself can be near zero, which sends the result far off.
+  const [minX, minY, maxX, maxY] = bounds;
+  return [(minX + maxX) / 2, (minY + maxY) / 2];
+}
 
 export const findCrossings = (pathA, pathB) =>
   lineIntersect(lineString(pathA), lineString(pathB)).features.map(
     ({ geometry }) => geometry.coordinates,
   );
 
-/**
- * Locates `point` beside `path`: its `distance` from the path, how far `along` the path that is,
- * and whether it `isLeft` of the direction of travel.
- */
+/** Locates `point` beside `path`: its `distance` from the path, and how far `along` it that is. */
 export function locatePoint(point, path) {
   let nearest = { distance: Infinity };
   let travelled = 0;
@@ -59,22 +62,26 @@ export function locatePoint(point, path) {
     const progress = Math.min(Math.max(projection, 0), length);
     const distance = measureDistance(point, moveTowards(start, end, progress));
     if (distance < nearest.distance) {
-      const isLeft = segmentX * offsetY - segmentY * offsetX > 0;
-      nearest = { point, distance, along: travelled + progress, isLeft };
+      nearest = { point, distance, along: travelled + progress };
     }
     travelled += length;
   }
   return nearest;
 }
 
+/** Locates each point where `path` crosses an edge of `shape`, in order along the path. */
+export const locateCrossings = (shape, path) =>
+  shape.paths
+    .flatMap((shapePath) => findCrossings(shapePath, path))
+    .map((point) => ({ ...locatePoint(point, path), distance: 0 }))
+    .sort((a, b) => a.along - b.along);
+
 /** Locates where `path` first crosses `shape`, or else the shape's nearest vertex. */
 export function locateShape(shape, path) {
-  const locateAll = (points) => points.map((point) => locatePoint(point, path));
-  const crossings = shape.paths.flatMap((shapePath) => findCrossings(shapePath, path));
-  if (crossings.length > 0) {
-    return { ...findMinBy(locateAll(crossings), ({ along }) => along), distance: 0 };
-  }
-  return findMinBy(locateAll(shape.paths.flat()), ({ distance }) => distance);
+  const [crossing] = locateCrossings(shape, path);
+  if (crossing) return crossing;
+  const vertices = shape.paths.flat().map((point) => locatePoint(point, path));
+  return findMinBy(vertices, ({ distance }) => distance);
 }
 
 /** The distance from `point` to an area, which is 0 inside it. */

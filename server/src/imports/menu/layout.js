@@ -27,7 +27,8 @@ const ROLES_BY_OPTIONAL_FIELD = {
 };
 
 function recogniseHeading(heading) {
-  const key = toKey(heading);
+  // "Price (large)" is still a price, but "Item #" is not a name.
+  const key = toKey(heading.replace(/^(price) ?\(.*\)$/i, '$1').replace('#', 'number'));
   const role = HEADING_PATTERNS.find(([, pattern]) => pattern.test(key))?.[0];
   return role ?? recogniseTag(heading.replace(/\?$/, ''));
 }
@@ -98,7 +99,7 @@ export function reportRoleProblems(columns, report) {
       '--map HEADING=name',
     );
   }
-  if (selectColumns('price').length === 0) {
+  if (!selectColumns('price').some(({ samples }) => samples.length > 0)) {
     report.addWarning('No column of prices was found.', '--map HEADING=price');
   }
   for (const role of ['name', 'section'].filter((name) => selectColumns(name).length > 1)) {

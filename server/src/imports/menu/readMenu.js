@@ -75,10 +75,18 @@ function findRowProblem(row, { header, columns }) {
   return readText(row, columns, 'name') ? undefined : 'the dish has no name.';
 }
 
+/** This also catches a broken formula in a workbook, which reads as an empty cell. */
+function reportMissingPrices(rows, readPrice, report) {
+  const unpricedRows = rows.filter((row) => !readPrice(row));
+  if (unpricedRows.length === rows.length) return;
+  for (const { number } of unpricedRows) report.addWarning(`Row ${number}: there is no price.`);
+}
+
 function readItems(layout, { readPrice, readTags }, report) {
   const { columns } = layout;
   const rows = assignSections(layout, report);
   if (rows.length === 0) report.addError('The sheet has headings but no dishes.');
+  reportMissingPrices(rows, readPrice, report);
   return rows.flatMap((row) => {
     const problem = findRowProblem(row, layout);
     if (problem) {

@@ -15,6 +15,8 @@ const MENS_WORD = /^(mens?|gents)$/;
 const LENGTH_WORD = /^(lengths?|distances?)$/;
 const UNIT_WORDS = { yards: /^(yards?|yardages?|yds?)$/, metres: /^(metres?|meters?|mtrs?|m)$/ };
 
+const RATING_AND_SLOPE = /\d\d[.,]\d ?\/ ?\d{2,3}/g;
+
 const DEFAULT_TEE_NAME = 'main';
 export const UNITS = Object.keys(UNIT_WORDS);
 
@@ -65,7 +67,8 @@ function recogniseLengthHeading(words, heading) {
 }
 
 /** Returns the role of a usual heading, or undefined for any other. */
-export function recogniseHeading(heading) {
+export function recogniseHeading(text) {
+  const heading = text.replace(RATING_AND_SLOPE, '');
   if (heading === '#') return { field: 'number' };
   const words = splitWords(heading).filter((word) => word !== 'tee' && word !== 'tees');
   if (words.length === 0) return undefined;

@@ -9,6 +9,7 @@ import { isZipArchive, readWorkbook } from './readWorkbook.js';
 // In order of preference: a comma also occurs in prices and descriptions.
 const DELIMITERS = ['\t', ';', ',', '|'];
 const MAX_COLUMNS = 200;
+const MAX_CELL_LENGTH = 10_000;
 // Spreadsheets export formatted but empty rows, which do not count towards the row limit.
 const MAX_RECORDS = LIMITS.spreadsheetRows * 4;
 
@@ -53,6 +54,10 @@ function toRows(records) {
   if (rows.some(({ cells }) => cells.findLastIndex(Boolean) >= MAX_COLUMNS)) {
     throw new ImportError(`The sheet is wider than the limit of ${MAX_COLUMNS} columns.`);
   }
+  const longRow = rows.find(({ cells }) => cells.some(({ length }) => length > MAX_CELL_LENGTH));
+  if (longRow) {
+    throw new ImportError(`Row ${longRow.number}: a cell has over ${MAX_CELL_LENGTH} characters.`);
+  }
   return rows.map(({ number, cells }) => ({ number, cells: cells.slice(0, MAX_COLUMNS) }));
 }
 
@@ -83,7 +88,7 @@ function chooseWorksheet(worksheets, { sheetName, isHeading }, report) {
 export async function readSheet(bytes, options, report) {
   if (bytes.length > LIMITS.spreadsheetBytes) throw createSizeError(LIMITS.spreadsheetBytes);
   const isWorkbook = isZipArchive(bytes);
-  const worksheets = isWorkbook ? await readWorkbook(bytes) : [];
+  const worksheets = isWorkbook ? await readWorkbook(bytes, MAX_RECORDS + 1) : [];
   const sheet = isWorkbook
     ? chooseWorksheet(worksheets, options, report)
     : { records: parseDelimitedText(bytes, options.isHeading) };

@@ -30,7 +30,7 @@ function formatCell(value) {
 }
 
 /** Returns the worksheets that are not empty, each `{ name, records }` with cells as text. */
-export async function readWorkbook(bytes) {
+export async function readWorkbook(bytes, maxRecords) {
   try {
     if (measureXmlBytes(bytes) > MAX_XML_BYTES) {
       const rowLimit = LIMITS.spreadsheetRows.toLocaleString('en-GB');
@@ -39,7 +39,10 @@ export async function readWorkbook(bytes) {
     const worksheets = await readExcelFile(bytes);
     return worksheets
       .filter(({ data }) => data.length > 0)
-      .map(({ sheet, data }) => ({ name: sheet, records: data.map((row) => row.map(formatCell)) }));
+      .map(({ sheet, data }) => ({
+        name: sheet,
+        records: data.slice(0, maxRecords).map((row) => row.map(formatCell)),
+      }));
   } catch (error) {
     if (error instanceof ImportError) throw error;
     throw new ImportError(
