@@ -19,7 +19,7 @@ const createHoleListSchema = (itemSchema) => z.array(itemSchema).length(HOLE_COU
 
 const teeSchema = z.strictObject({
   name: z.string().min(1).max(100),
-  pars: createHoleListSchema(z.int().min(3).max(6)),
+  pars: createHoleListSchema(z.int().min(3).max(5)),
   strokeIndexes: createHoleListSchema(holeNumberSchema),
   yards: createHoleListSchema(z.int().min(0).max(9999).nullable()),
   rating: z

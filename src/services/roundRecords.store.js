@@ -1,3 +1,4 @@
+import { getSeasonYear } from '../golf/index.js';
 import { validateRound } from './round.schema.js';
 
 // A round's key is `round:{partition}:{id}`. The partition is 'inProgress' or a finished round's
@@ -6,7 +7,7 @@ export const IN_PROGRESS = 'inProgress';
 const KEY_PATTERN = /^round:(inProgress|\d{4}):(.+)$/;
 
 export const getPartition = (round) =>
-  round.status === 'finished' ? round.date.slice(0, 4) : IN_PROGRESS;
+  round.status === 'finished' ? String(getSeasonYear(round)) : IN_PROGRESS;
 
 const formatKey = ({ partition, id }) => `round:${partition}:${id}`;
 

@@ -49,7 +49,7 @@ const PlayerScoreCard = (props) => {
           >
             {headline}
           </AppText>
-          <AppText variant="small" color="inkSecondary">
+          <AppText variant={layout === 'compact' ? 'caption' : 'small'} color="inkSecondary">
             {detail}
           </AppText>
         </View>

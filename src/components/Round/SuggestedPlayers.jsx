@@ -11,7 +11,8 @@ const SuggestedPlayers = ({ setup, sources, dispatch }) => {
   const { owner, history } = sources;
   const players = listSuggestedPlayers(setup, owner, history);
   if (players.length === 0) return null;
-  const canRepeatGroup = setup.players.length === 1 && history.lastGroup.length > 2;
+  const canRepeatGroup =
+    setup.players.every((player) => player.isOwner) && history.lastGroup.length > 2;
   return (
     <View role="group" aria-label="Recent partners" style={styles.suggestions}>
       {canRepeatGroup && (

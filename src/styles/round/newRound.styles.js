@@ -17,7 +17,7 @@ export const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.sm + 2,
+    paddingVertical: spacing.sm,
   },
   stackedPlayerRow: { alignItems: 'flex-start', paddingBottom: spacing.sm },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },

@@ -22,8 +22,3 @@ export async function pressControl(name) {
   fireEvent.press(labelledControls.at(-1) ?? screen.getAllByText(name).at(-1));
   await advanceTime(10);
 }
-
-export async function fillField(label, text) {
-  fireEvent.changeText(screen.getByLabelText(label), text);
-  await advanceTime(10);
-}

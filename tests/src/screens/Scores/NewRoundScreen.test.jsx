@@ -1,12 +1,9 @@
 import { screen } from '@testing-library/react-native';
+import { createStorageStandIn } from '../../../../dev/standIns/storage.js';
 import { buildClubContent } from '../../../fixtures/clubContent.js';
 import { buildRatedCourse, buildRound } from '../../../fixtures/rounds.js';
-import {
-  fillField,
-  launchWithRounds,
-  pressControl,
-  readStoredRounds,
-} from '../../support/roundScreens.js';
+import { fillField } from '../../support/guestScenario.js';
+import { launchWithRounds, pressControl, readStoredRounds } from '../../support/roundScreens.js';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-06-12T12:00:00Z')));
 
@@ -32,6 +29,14 @@ test('Start round stores the chosen tee, format and holes', async () => {
   expect(await readStoredRounds(capabilities)).toMatchObject([
     { date: '2027-06-12', tee: 'red', format: 'stroke', holeSet: 'back', startHole: 14 },
   ]);
+});
+
+test("the owner comes from the profile, cut to a player's name length", async () => {
+  const profile = { name: 'Wilhelmina Montgomery-Wallaces the Third', handicapIndex: 12.5 };
+  const storage = createStorageStandIn(new Map([['guest', JSON.stringify({ profile })]]));
+  await launchWithRounds('new-round', [], { storage });
+  expect(screen.getByText('Wilhelmina Montgomery-Wallaces')).toBeOnTheScreen();
+  expect(screen.getByText('Index 12.5 · Plays off 13')).toBeOnTheScreen();
 });
 
 test("Start round asks for the owner's name when there is none", async () => {

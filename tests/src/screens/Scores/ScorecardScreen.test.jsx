@@ -1,12 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { createStorageStandIn } from '../../../../dev/standIns/storage.js';
 import { buildRound, buildSinglesMatch, PARS } from '../../../fixtures/rounds.js';
-import {
-  fillField,
-  launchWithRounds,
-  pressControl,
-  readStoredRounds,
-} from '../../support/roundScreens.js';
+import { fillField } from '../../support/guestScenario.js';
+import { launchWithRounds, pressControl, readStoredRounds } from '../../support/roundScreens.js';
 
 const IN_PROGRESS = { status: 'inProgress' };
 const buildLiveRound = (options) => buildRound({ ...IN_PROGRESS, players: [{}, {}], ...options });
