@@ -11,6 +11,9 @@ function countLookupMiss(attempt) {
 const markUnconfirmed = (attempt) =>
   attempt.status === 'sending' ? { ...attempt, status: 'unconfirmed' } : attempt;
 
+export const findAttempt = (attempts, eventId) =>
+  attempts.find((attempt) => attempt.eventId === eventId);
+
 /**
  * The booking requests that have had no definite answer, at most one per event. An attempt's
  * `status` moves from `sending` to `unconfirmed` to `notReceived`; an answer removes it.

@@ -36,8 +36,12 @@ function mergeAccount(guest, account) {
 }
 
 function editProfile(guest, changes) {
+  const editedFields = omitEqualFields(changes, guest.profile);
   // The address identifies the account, so it is never sent as a change.
-  const { email, ...syncableChanges } = omitEqualFields(changes, guest.profile);
+  const { email, ...syncableChanges } = editedFields;
+  // After a session expires, a new address means a new guest, who keeps only what they typed.
+  const isNewGuest = email !== undefined && guest.profile.userId !== null;
+  if (isNewGuest) return editProfile(SIGNED_OUT_GUEST, editedFields);
   return {
     ...guest,
     profile: { ...guest.profile, ...changes },

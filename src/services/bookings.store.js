@@ -1,4 +1,5 @@
 import { isDefiniteRefusal } from '../helpers/refusal.helper.js';
+import { findAttempt } from '../reducers/attempts.reducer.js';
 import {
   createFreshCopyQuery,
   createStoredCopyQuery,
@@ -60,7 +61,7 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
    * leaves an `unconfirmed` attempt.
    */
   async function submitBooking(request) {
-    const previous = getGuest().attempts.find(({ eventId }) => eventId === request.eventId);
+    const previous = findAttempt(getGuest().attempts, request.eventId);
     if (previous?.status === 'sending') return previous.idempotencyKey;
 
     const isRetry = previous !== undefined && isSameRequest(previous, request);

@@ -4,13 +4,13 @@ import { formatClubDayAndTime } from '../../helpers/eventTime.helper.js';
 import { formatCount } from '../../helpers/text.helper.js';
 import useBookingCancellation from '../../hooks/events/useBookingCancellation.js';
 import ConfirmDialog from '../ConfirmDialog.jsx';
-import FailureNotice from './FailureNotice.jsx';
+import FailureNotice from '../FailureNotice.jsx';
 
 function getDialogText({ status, partySize, event }) {
   if (status === 'pending') {
     return {
       title: 'Leave the waiting list?',
-      message: `You'll lose your place on the list for ${event.title}.`,
+      message: "If you join again, you'll start from the end.",
       confirmLabel: 'Yes, leave the list',
       dismissLabel: 'Keep waiting',
     };
@@ -19,7 +19,7 @@ function getDialogText({ status, partySize, event }) {
   const cutoff = formatClubDayAndTime(event.cancelCutoff);
   return {
     title: 'Cancel this booking?',
-    message: `You'll give up ${places} at ${event.title}. You can cancel until ${cutoff}.`,
+    message: `You'll give up ${places}. You can cancel until ${cutoff}.`,
     confirmLabel: 'Yes, cancel booking',
     dismissLabel: 'Keep booking',
   };

@@ -8,7 +8,7 @@ import { styles } from '../../styles/appDialog.styles.js';
 import ActionButton from '../ActionButton.jsx';
 import AppDialog from '../AppDialog.jsx';
 import ConfirmDialog from '../ConfirmDialog.jsx';
-import FailureNotice from './FailureNotice.jsx';
+import FailureNotice from '../FailureNotice.jsx';
 import NoteField from './NoteField.jsx';
 import PartySizeStepper from './PartySizeStepper.jsx';
 

@@ -19,6 +19,9 @@ import BookingFacts from './BookingFacts.jsx';
 import BookingForm from './BookingForm.jsx';
 import EventFacts from './EventFacts.jsx';
 
+// Keeps a long word of the title on one line on a 320-point phone.
+const MAX_TITLE_SCALE = 1.2;
+
 /** An event with the guest's live `booking`, or else with the form that makes one. */
 const EventPage = ({ query, event, booking }) => {
   const navigation = useNavigation();
@@ -35,7 +38,7 @@ const EventPage = ({ query, event, booking }) => {
       query={query}
       footer={<BookingBar event={event} booking={booking} form={form} now={now} />}
     >
-      <AppText role="heading" variant="title">
+      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
         {event.title}
       </AppText>
       <FreshnessNotice query={query} />

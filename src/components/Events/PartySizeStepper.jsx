@@ -1,26 +1,23 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import useCapabilities from '../../hooks/useCapabilities.js';
+import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { styles } from '../../styles/events/partySizeStepper.styles.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 import AppText from '../AppText.jsx';
 import IconAction from '../IconAction.jsx';
 
 const PartySizeStepper = ({ value, range, caption, onChange }) => {
-  const { haptics } = useCapabilities();
+  const { isLargeText } = useLayoutSize();
   const getKeyProps = (step, disabled) => ({
     color: 'accent',
     disabled,
     style: [styles.key, disabled && styles.disabledKey],
-    onPress() {
-      haptics.playSelection();
-      onChange(value + step);
-    },
+    onPress: () => onChange(value + step),
   });
 
   return (
-    <View style={layoutStyles.wrappingRow}>
-      <View style={styles.text}>
+    <View style={isLargeText ? layoutStyles.stack : layoutStyles.row}>
+      <View style={!isLargeText && layoutStyles.fill}>
         <AppText variant="bodyStrong">Party size</AppText>
         <AppText variant="caption" color="inkMuted">
           {caption}

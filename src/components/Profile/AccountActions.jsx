@@ -4,7 +4,7 @@ import useAccountActions from '../../hooks/profile/useAccountActions.js';
 import useProfile from '../../hooks/profile/useProfile.js';
 import ActionButton from '../ActionButton.jsx';
 import ConfirmDialog from '../ConfirmDialog.jsx';
-import FailureNotice from '../Events/FailureNotice.jsx';
+import FailureNotice from '../FailureNotice.jsx';
 import Notice from '../Notice.jsx';
 
 const AccountActions = ({ hasUnsavedInput, onSignedOut }) => {

@@ -1,10 +1,9 @@
 import PropTypes from 'prop-types';
 import { useWatch } from 'react-hook-form';
-import { SIGN_IN_CODE } from '../../../common/limits.js';
 import useProfile from '../../hooks/profile/useProfile.js';
 import ActionButton from '../ActionButton.jsx';
 import AppText from '../AppText.jsx';
-import FailureNotice from '../Events/FailureNotice.jsx';
+import FailureNotice from '../FailureNotice.jsx';
 import SwitchRow from '../SwitchRow.jsx';
 import EmailField from './EmailField.jsx';
 
@@ -16,7 +15,7 @@ const EmailStep = ({ signIn }) => {
   return (
     <>
       <AppText color="inkSecondary">
-        {`The club will e-mail you a ${SIGN_IN_CODE.length}-digit code. There's no password.`}
+        The club sends a code to your inbox, so you need no password.
       </AppText>
       <EmailField
         control={signIn.control}

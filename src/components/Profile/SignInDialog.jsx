@@ -6,7 +6,7 @@ import EmailStep from './EmailStep.jsx';
 import NameStep from './NameStep.jsx';
 
 const STEPS = {
-  email: { title: 'Sign in by e-mail', Step: EmailStep },
+  email: { title: 'Sign in to book', Step: EmailStep },
   code: { title: 'Check your e-mail', Step: CodeStep },
   name: { title: "What's your name?", Step: NameStep },
 };

@@ -1,5 +1,5 @@
 import useGuestStores from '../profile/useGuestStores.js';
-import useServiceAction from '../profile/useServiceAction.js';
+import useServiceAction from '../useServiceAction.js';
 import useToast from '../useToast.js';
 
 const useBookingCancellation = (booking) => {

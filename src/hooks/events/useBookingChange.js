@@ -3,11 +3,13 @@ import { useForm, useWatch } from 'react-hook-form';
 import { getChangeRange } from '../../helpers/booking.helper.js';
 import { bookingFormSchema } from '../../helpers/guestForms.schema.js';
 import useGuestStores from '../profile/useGuestStores.js';
-import useServiceAction from '../profile/useServiceAction.js';
+import useCapabilities from '../useCapabilities.js';
+import useServiceAction from '../useServiceAction.js';
 import useToast from '../useToast.js';
 
 /** The form that changes the party size or note of `booking`. */
 const useBookingChange = (booking, now, onSaved) => {
+  const { haptics } = useCapabilities();
   const { bookingsStore } = useGuestStores();
   const { showSuccess } = useToast();
   const { control, formState, handleSubmit, setValue } = useForm({
@@ -28,7 +30,10 @@ const useBookingChange = (booking, now, onSaved) => {
     isDirty: formState.isDirty,
     isBusy,
     failure,
-    setPartySize: (partySize) => setValue('partySize', partySize, { shouldDirty: true }),
+    setPartySize(partySize) {
+      haptics.playSelection();
+      setValue('partySize', partySize, { shouldDirty: true });
+    },
     saveChanges: () => handleSubmit(runAction)(),
   };
 };

@@ -6,17 +6,20 @@ import { Keyboard } from 'react-native';
 import { getBookingOffer } from '../../helpers/bookingOffer.helper.js';
 import { bookingFormSchema } from '../../helpers/guestForms.schema.js';
 import { describeFailure } from '../../helpers/refusal.helper.js';
+import { findAttempt } from '../../reducers/attempts.reducer.js';
 import useGuest from '../profile/useGuest.js';
 import useGuestStores from '../profile/useGuestStores.js';
-import useServiceAction from '../profile/useServiceAction.js';
 import useSignIn from '../profile/useSignIn.js';
+import useCapabilities from '../useCapabilities.js';
+import useServiceAction from '../useServiceAction.js';
 import useToast from '../useToast.js';
 import useConfirmationRedirect from './useConfirmationRedirect.js';
 
 /** Party size, note and the request to book `event`, with sign-in on the way when it is needed. */
 const useBookingForm = (event, booking, now) => {
-  const { bookingsStore } = useGuestStores();
-  const attempt = useGuest().attempts.find(({ eventId }) => eventId === event.id);
+  const { haptics } = useCapabilities();
+  const { bookingsStore, guestStore } = useGuestStores();
+  const attempt = findAttempt(useGuest().attempts, event.id);
   const [sentKey, setSentKey] = useState(attempt?.idempotencyKey);
   useConfirmationRedirect(booking, sentKey);
 
@@ -59,6 +62,12 @@ const useBookingForm = (event, booking, now) => {
     signIn.requireSignIn(() => runAction(request));
   }
 
+  function resendAttempt() {
+    // The attempt is gone if a different guest has just signed in.
+    const ownAttempt = findAttempt(guestStore.getGuest().attempts, event.id);
+    if (ownAttempt) runAction(ownAttempt);
+  }
+
   const note = choice.note.trim();
   return {
     control,
@@ -67,10 +76,13 @@ const useBookingForm = (event, booking, now) => {
     signIn,
     refusal: failure,
     hasUnsavedNote: note !== '' && note !== attempt?.note,
-    setPartySize: (partySize) => setValue('partySize', partySize),
+    setPartySize(partySize) {
+      haptics.playSelection();
+      setValue('partySize', partySize);
+    },
     setIsWaitingList: (isWaitingList) => setValue('isWaitingList', isWaitingList),
     submitForm: () => handleSubmit(submitOffer)(),
-    retryAttempt: () => signIn.requireSignIn(() => runAction(attempt)),
+    retryAttempt: () => signIn.requireSignIn(resendAttempt),
   };
 };
 

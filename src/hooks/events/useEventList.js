@@ -3,6 +3,7 @@ import { findLiveBooking } from '../../helpers/booking.helper.js';
 import { getClubWallClock } from '../../helpers/clubTime.helper.js';
 import { describeEventStatus, getDateGroupTitle } from '../../helpers/eventList.helper.js';
 import { hasEventEnded } from '../../helpers/eventTime.helper.js';
+import { findAttempt } from '../../reducers/attempts.reducer.js';
 import useGuest from '../profile/useGuest.js';
 import useClubContent from '../useClubContent.js';
 import useNow from '../useNow.js';
@@ -21,8 +22,7 @@ const useEventList = () => {
   const groupTitles = events.map((event) => getDateGroupTitle(event, today));
   const rows = events.map((event, index) => {
     const booking = findLiveBooking(bookings, event.id);
-    const attempt = attempts.find(({ eventId }) => eventId === event.id);
-    const isUnconfirmed = attempt?.status === 'unconfirmed';
+    const isUnconfirmed = findAttempt(attempts, event.id)?.status === 'unconfirmed';
     return {
       event,
       heading: groupTitles[index] === groupTitles[index - 1] ? null : groupTitles[index],

@@ -1,6 +1,6 @@
 import useToast from '../useToast.js';
 import useGuestStores from './useGuestStores.js';
-import useServiceAction from './useServiceAction.js';
+import useServiceAction from '../useServiceAction.js';
 
 /** Signing out and deleting the account. `onSignedOut` follows either. */
 const useAccountActions = (onSignedOut) => {

@@ -7,7 +7,7 @@ import { describeFailure } from '../../helpers/refusal.helper.js';
 import useCapabilities from '../useCapabilities.js';
 import useGuestStores from './useGuestStores.js';
 import useProfile from './useProfile.js';
-import useServiceAction from './useServiceAction.js';
+import useServiceAction from '../useServiceAction.js';
 
 const EMPTY_VALUES = { email: '', isDraftOwner: true, code: '', name: '' };
 

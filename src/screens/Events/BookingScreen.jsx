@@ -2,7 +2,7 @@ import { useRoute } from '@react-navigation/native';
 import BookingPage from '../../components/Events/BookingPage.jsx';
 import SignInGate from '../../components/Profile/SignInGate.jsx';
 import RecordGate from '../../components/RecordGate.jsx';
-import useBookings from '../../hooks/events/useBookings.js';
+import useBooking from '../../hooks/events/useBooking.js';
 
 const MISSING_STATE = {
   title: "Couldn't find that booking",
@@ -11,8 +11,7 @@ const MISSING_STATE = {
 
 const BookingScreen = () => {
   const { bookingId } = useRoute().params;
-  const query = useBookings();
-  const booking = query.data?.find(({ id }) => id === bookingId);
+  const { query, booking } = useBooking(bookingId);
   return (
     <SignInGate barTitle="Booking">
       {booking ? (

@@ -1,12 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import ActionButton from '../../components/ActionButton.jsx';
 import AppText from '../../components/AppText.jsx';
 import Card from '../../components/Card.jsx';
-import Footnote from '../../components/Footnote.jsx';
 import Icon from '../../components/Icon.jsx';
 import Page from '../../components/Page.jsx';
 import PageScroll from '../../components/PageScroll.jsx';
 import TopBar from '../../components/TopBar.jsx';
-import useClubContent from '../../hooks/useClubContent.js';
+import { ROUTES } from '../../constants/routes.constants.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 
 const SECTIONS = [
@@ -33,7 +34,7 @@ const SECTIONS = [
 ];
 
 const PrivacyScreen = () => {
-  const club = useClubContent('club').data;
+  const navigation = useNavigation();
   return (
     <Page>
       <TopBar title="Privacy" />
@@ -51,7 +52,11 @@ const PrivacyScreen = () => {
             </AppText>
           </Card>
         ))}
-        {club?.email ? <Footnote>Questions? Write to {club.email}.</Footnote> : null}
+        <ActionButton
+          label="Contact the club"
+          mode="text"
+          onPress={() => navigation.navigate(ROUTES.CLUB)}
+        />
       </PageScroll>
     </Page>
   );

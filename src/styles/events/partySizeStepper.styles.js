@@ -2,7 +2,6 @@ import { StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '../../theme/index.js';
 
 export const styles = StyleSheet.create({
-  text: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   key: {
     width: spacing.xxxl,

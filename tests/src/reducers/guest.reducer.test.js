@@ -54,6 +54,18 @@ test.each([
   expect(guest.attempts).toHaveLength(expectedCount);
 });
 
+test("typing another address over an expired session drops the first guest's data", () => {
+  const guest = reduceActions(
+    fetchAccount(ACCOUNT),
+    editProfile({ phone: '01632 960001' }),
+    START_ATTEMPT,
+    { type: 'sessionExpired' },
+    editProfile({ name: 'Priya', email: OTHER_ACCOUNT.email, phone: '01632 960001' }),
+    fetchAccount(OTHER_ACCOUNT),
+  );
+  expect(guest).toMatchObject({ profile: OTHER_ACCOUNT, attempts: [] });
+});
+
 test('an attempt that was being sent when the app stopped loads as unconfirmed', () => {
   const { attempts } = reduceActions(START_ATTEMPT);
   const guest = reduceActions({ type: 'loaded', stored: { attempts }, token: 'token' });

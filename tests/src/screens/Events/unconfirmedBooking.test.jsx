@@ -5,6 +5,7 @@ import {
   flushUpdates,
   pressLabel,
   pressText,
+  PRIYA,
 } from '../../support/guestScenario.js';
 import { advanceTime } from '../../support/renderApp.jsx';
 
@@ -89,6 +90,16 @@ test('a retry refused for an expired session stays unconfirmed', async () => {
   scenario.failRequests('createBooking', 'unauthenticated');
   await pressText('Try again');
   expect(screen.getByText('Check My Bookings')).toBeOnTheScreen();
+});
+
+test("a second guest who signs in from Try again does not send the first one's request", async () => {
+  const secondGuest = await scenario.createAccount(PRIYA);
+  (await bookWithFailure()).mockRestore();
+  await scenario.club.deleteSession(guest.token);
+  await scenario.relaunchApp('events/supper');
+  await pressText('Try again');
+  await scenario.completeSignIn(PRIYA);
+  expect(await secondGuest.listBookings()).toEqual([]);
 });
 
 test('nothing is sent when the key cannot be stored', async () => {

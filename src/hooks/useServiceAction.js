@@ -1,5 +1,5 @@
 import { useCallback, useRef, useState } from 'react';
-import { describeFailure } from '../../helpers/refusal.helper.js';
+import { describeFailure } from '../helpers/refusal.helper.js';
 
 /**
  * Runs the async `action` once at a time, so a double tap sends one request. `failure` is the

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
-import useIsOnline from '../../hooks/useIsOnline.js';
-import Notice from '../Notice.jsx';
+import useIsOnline from '../hooks/useIsOnline.js';
+import Notice from './Notice.jsx';
 
 /** Why a dialog's request cannot be sent, or why it failed. `failure` is useServiceAction's. */
 const FailureNotice = ({ failure }) => {
