@@ -1,4 +1,4 @@
-import { findBounds, movePoint } from '../golf/course/plane.js';
+import { movePoint } from '../golf/course/plane.js';
 import { buildTexture } from './mapTexture.helper.js';
 import { buildAreaPath, buildCurvePath, buildDotPath, buildLinePath } from './svgPath.helper.js';
 
@@ -10,7 +10,6 @@ const SEMI_ROUGH_WIDTH = 11;
 const COLLAR_WIDTH = 3;
 const STRIPE_WIDTH = 9;
 const STREAM_WIDTH = 3.5;
-const MIN_BEACH_LENGTH = 300;
 
 // In screen points.
 const MAX_SEMI_ROUGH_WIDTH = 20;
@@ -26,11 +25,6 @@ function buildStripePath({ width, height }, stripeWidth) {
     { x: width, y: index * spacing - rise },
   ]);
   return stripes.map(buildLinePath).join('');
-}
-
-function hasBeach(ring) {
-  const { width, height } = findBounds(ring);
-  return Math.max(width, height) >= MIN_BEACH_LENGTH;
 }
 
 function buildTeeMarker({ teeName, point }, { projectPoint, scale }) {
@@ -54,8 +48,6 @@ export function buildDrawing({ layout, viewport, size, seed }) {
   const { scale, projectLine } = viewport;
   const buildPath = (rings, cornerRadius = CORNER_RADIUS) =>
     buildAreaPath(rings.map(projectLine), cornerRadius * scale);
-  const projectHazards = (kind) =>
-    projectLine(layout.hazards.filter((hazard) => hazard.kind === kind).map(({ point }) => point));
 
   const lineOfPlay = projectLine(layout.lineOfPlay);
   const semiRoughWidth = Math.min(MAX_SEMI_ROUGH_WIDTH, SEMI_ROUGH_WIDTH * scale);
@@ -74,7 +66,7 @@ export function buildDrawing({ layout, viewport, size, seed }) {
     },
     water: {
       areaPath: buildPath(layout.water),
-      beachPath: buildPath(layout.water.filter(hasBeach)),
+      beachPath: buildPath(layout.seas),
       wavePath,
       streamPath: layout.streams
         .map((line) => buildCurvePath(projectLine(line), CORNER_RADIUS * scale))
@@ -94,8 +86,8 @@ export function buildDrawing({ layout, viewport, size, seed }) {
     },
     hazards: {
       bunkerPath: buildPath(layout.bunkers),
-      ...buildTreePaths(projectHazards('trees')),
-      stakePath: buildDotPath(projectHazards('other'), 5),
+      ...buildTreePaths(projectLine(layout.trees)),
+      stakePath: buildDotPath(projectLine(layout.stakes), 5),
     },
   };
 }

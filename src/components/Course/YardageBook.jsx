@@ -12,6 +12,7 @@ import HoleMap from './map/HoleMap.jsx';
 /** The live part of the guide. `children` sit under the map and do not render with the GPS tick. */
 const YardageBook = ({ hole, teeName, unit, children }) => {
   const book = useYardageBook(hole, teeName);
+  const { sketchedParts } = book.layout;
   const panel = (
     <DistancePanel
       status={book.status}
@@ -43,10 +44,8 @@ const YardageBook = ({ hole, teeName, unit, children }) => {
         </Footnote>
       )}
       <Footnote icon="gesture-tap">Tap the map to measure to any spot.</Footnote>
-      {book.layout.isFairwaySketched && (
-        <Footnote>
-          This map is a sketch, with the tee, green and hazards in their true positions.
-        </Footnote>
+      {sketchedParts.length > 0 && (
+        <Footnote>{`The shape of the ${sketchedParts.join(' and ')} is only a sketch.`}</Footnote>
       )}
     </>
   );

@@ -2,7 +2,8 @@
 const KEYWORDS_BY_KIND = {
   bunker: /\b(bunkers?|sand|traps?)\b/i,
   stream: /\b(burn|stream|ditch|creek|brook|beck|river)\b/i,
-  water: /\b(water|pond|lake|loch|lagoon|pool|sea|ocean|beach|shore|marsh)\b/i,
+  water: /\b(water|pond|lake|loch|lagoon|pool|marsh)\b/i,
+  sea: /\b(sea|ocean|beach|shore)\b/i,
   trees: /\b(trees?|gorse|whins?|bush(es)?|woods?|copse|pines?|oaks?)\b/i,
 };
 

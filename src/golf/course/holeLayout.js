@@ -1,25 +1,10 @@
 import { METRES_PER_YARD } from '../../../common/geometry.js';
 import { classifyHazard } from './hazardKinds.js';
+import { buildHazardShapes } from './hazardShapes.js';
 import { createHoleFrame } from './holeFrame.js';
-import {
-  findPointAlong,
-  measureDistanceToArea,
-  measureDistanceToLine,
-  measureLine,
-  measureOffsetFromLine,
-} from './plane.js';
-import {
-  sketchBunker,
-  sketchFairway,
-  sketchGreen,
-  sketchLineOfPlay,
-  sketchPond,
-  sketchStream,
-  sketchTeeBox,
-} from './sketch.js';
+import { findPointAlong, measureLine, measureOffsetFromLine } from './plane.js';
+import { sketchFairway, sketchGreen, sketchLineOfPlay, sketchTeeBox } from './sketch.js';
 
-// A hazard point this close to an outline of its kind refers to that outline.
-const OUTLINE_MATCH_METRES = { bunker: 10, water: 30 };
 const CENTRE_LINE_METRES = 6;
 
 function projectOutlines(outlines, frame) {
@@ -40,15 +25,6 @@ function findSide(point, lineOfPlay) {
   const offset = measureOffsetFromLine(point, lineOfPlay);
   if (Math.abs(offset) <= CENTRE_LINE_METRES) return 'centre';
   return offset > 0 ? 'right' : 'left';
-}
-
-function hasOutline({ kind, point }, { bunkers, water, streams }) {
-  if (kind === 'bunker')
-    return bunkers.some((ring) => measureDistanceToArea(point, ring) < OUTLINE_MATCH_METRES.bunker);
-  return (
-    water.some((ring) => measureDistanceToArea(point, ring) < OUTLINE_MATCH_METRES.water) ||
-    streams.some((line) => measureDistanceToLine(point, line) < OUTLINE_MATCH_METRES.water)
-  );
 }
 
 /**
@@ -89,13 +65,9 @@ export function buildHoleLayout(hole) {
     return { kind: classifyHazard(hazard.name).kind, point, side: findSide(point, lineOfPlay) };
   });
 
-  const listPointsToSketch = (kind) =>
-    hazards
-      .filter((hazard) => hazard.kind === kind && !hasOutline(hazard, outlines))
-      .map(({ point }) => point);
+  const isGreenSketched = outlines.greens.length === 0;
   // An outlined par 3 with no fairway really has none.
-  const isFairwaySketched =
-    outlines.fairways.length === 0 && (hole.par > 3 || outlines.greens.length === 0);
+  const isFairwaySketched = outlines.fairways.length === 0 && (hole.par > 3 || isGreenSketched);
 
   return {
     frame,
@@ -104,13 +76,11 @@ export function buildHoleLayout(hole) {
     lineOfPlay,
     teeMarkers,
     hazards,
-    isFairwaySketched,
+    sketchedParts: [isFairwaySketched && 'fairway', isGreenSketched && 'green'].filter(Boolean),
     fairways: isFairwaySketched ? [sketchFairway(lineOfPlay, hole.par)] : outlines.fairways,
-    greens: outlines.greens.length > 0 ? outlines.greens : [sketchGreen(green)],
+    greens: isGreenSketched ? [sketchGreen(green)] : outlines.greens,
     tees:
       outlines.tees.length > 0 ? outlines.tees : teeMarkers.map(({ point }) => sketchTeeBox(point)),
-    bunkers: [...outlines.bunkers, ...listPointsToSketch('bunker').map(sketchBunker)],
-    water: [...outlines.water, ...listPointsToSketch('water').map(sketchPond)],
-    streams: [...outlines.streams, ...listPointsToSketch('stream').map(sketchStream)],
+    ...buildHazardShapes(hazards, outlines),
   };
 }

@@ -57,7 +57,9 @@ const CourseScreen = () => {
                 label="Start a round"
                 onPress={() => navigation.navigate(ROUTES.NEW_ROUND)}
               />
-              <TeePicker teeNames={teeNames} value={teeName} onChange={chooseTee} />
+              {teeNames.length > 1 && (
+                <TeePicker teeNames={teeNames} value={teeName} onChange={chooseTee} />
+              )}
               <NineSection title="Front nine" holes={frontNine} {...nineProps} />
               <NineSection title="Back nine" holes={backNine} {...nineProps} />
               <CourseTotals holes={holes} teeName={teeName} unit={unit} />

@@ -1,13 +1,14 @@
 import PropTypes from 'prop-types';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors.js';
 import ClippedGroup from './ClippedGroup.jsx';
+import MapPath from './MapPath.jsx';
 
 const FairwayLayer = ({ areaPath, stripePath, stripeWidth }) => (
   <G>
-    <Path d={areaPath} fill={mapColors.fairway} stroke={mapColors.fairway} strokeWidth={2} />
+    <MapPath d={areaPath} fill={mapColors.fairway} stroke={mapColors.fairway} strokeWidth={2} />
     <ClippedGroup path={areaPath}>
-      <Path d={stripePath} stroke={mapColors.fairwayStripe} strokeWidth={stripeWidth} />
+      <MapPath d={stripePath} stroke={mapColors.fairwayStripe} strokeWidth={stripeWidth} />
     </ClippedGroup>
   </G>
 );

@@ -1,15 +1,16 @@
 import PropTypes from 'prop-types';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { teeColors } from '../../../theme/index.js';
 import { mapColors } from '../../../theme/mapColors.js';
+import MapPath from './MapPath.jsx';
 
 const GreenAndTeeLayer = ({ greenPath, collarWidth, teePath, teeMarkers }) => (
   <G>
-    <Path d={greenPath} stroke={mapColors.collar} strokeWidth={2 * collarWidth} />
-    <Path d={greenPath} fill={mapColors.green} />
-    <Path d={teePath} fill={mapColors.teeBox} stroke={mapColors.teeBox} strokeWidth={5} />
+    <MapPath d={greenPath} stroke={mapColors.collar} strokeWidth={2 * collarWidth} />
+    <MapPath d={greenPath} fill={mapColors.green} />
+    <MapPath d={teePath} fill={mapColors.teeBox} stroke={mapColors.teeBox} strokeWidth={5} />
     {teeMarkers.map(({ teeName, path }) => (
-      <Path key={teeName} d={path} fill={teeColors[teeName.toLowerCase()] ?? teeColors.silver} />
+      <MapPath key={teeName} d={path} fill={teeColors[teeName.toLowerCase()] ?? teeColors.silver} />
     ))}
   </G>
 );

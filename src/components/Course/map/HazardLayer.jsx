@@ -1,14 +1,15 @@
 import PropTypes from 'prop-types';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors.js';
+import MapPath from './MapPath.jsx';
 
 const HazardLayer = ({ bunkerPath, treePath, treeHighlightPath, stakePath }) => (
   <G>
-    <Path d={bunkerPath} stroke={mapColors.bunkerEdge} strokeWidth={4} />
-    <Path d={bunkerPath} fill={mapColors.bunker} stroke={mapColors.bunker} strokeWidth={1.5} />
-    <Path d={treePath} fill={mapColors.tree} />
-    <Path d={treeHighlightPath} fill={mapColors.treeLight} />
-    <Path d={stakePath} fill={mapColors.line} stroke={mapColors.flag} strokeWidth={2} />
+    <MapPath d={bunkerPath} stroke={mapColors.bunkerEdge} strokeWidth={4} />
+    <MapPath d={bunkerPath} fill={mapColors.bunker} stroke={mapColors.bunker} strokeWidth={1.5} />
+    <MapPath d={treePath} fill={mapColors.tree} />
+    <MapPath d={treeHighlightPath} fill={mapColors.treeLight} />
+    <MapPath d={stakePath} fill={mapColors.line} stroke={mapColors.flag} strokeWidth={2} />
   </G>
 );
 

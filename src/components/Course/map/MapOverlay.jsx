@@ -1,10 +1,11 @@
 import PropTypes from 'prop-types';
 import { StyleSheet } from 'react-native';
-import Svg, { G, Path } from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { pointPropType } from '../../../constants/coursePropTypes.constants.js';
 import { buildDotPath, buildGlyphPath, buildLinePath } from '../../../helpers/svgPath.helper.js';
 import { colors } from '../../../theme/index.js';
 import { mapColors } from '../../../theme/mapColors.js';
+import MapPath from './MapPath.jsx';
 
 const FLAGSTICK_GLYPH = 'v-34';
 const PENNANT_GLYPH = 'm0 -34l19 6.5l-19 6.5z';
@@ -19,27 +20,29 @@ const MapOverlay = ({ size, markers, labels, isFromPlayer }) => {
   return (
     <Svg {...size} style={StyleSheet.absoluteFill}>
       <G fill="none" stroke={mapColors.line} strokeLinecap="round" strokeLinejoin="round">
-        <Path
+        <MapPath
           d={buildLinePath(lineOfPlay)}
           strokeWidth={1.5}
           strokeDasharray="1.5 5.5"
           strokeOpacity={hasShotLine ? 0.45 : 1}
         />
-        {hasShotLine && <Path d={buildLinePath(shotLine)} strokeWidth={2.2} />}
-        {target && <Path d={buildDotPath([target], 10)} fill={mapColors.halo} strokeWidth={2.5} />}
+        {hasShotLine && <MapPath d={buildLinePath(shotLine)} strokeWidth={2.2} />}
+        {target && (
+          <MapPath d={buildDotPath([target], 10)} fill={mapColors.halo} strokeWidth={2.5} />
+        )}
       </G>
-      <Path d={leaderPath} fill="none" stroke={colors.ink} strokeWidth={1} />
-      <Path d={buildDotPath([...anchors, front, centre, back], 1.7)} fill={colors.ink} />
+      <MapPath d={leaderPath} fill="none" stroke={colors.ink} strokeWidth={1} />
+      <MapPath d={buildDotPath([...anchors, front, centre, back], 1.7)} fill={colors.ink} />
       {isFromPlayer && (
         <G testID="player-dot">
-          <Path d={buildDotPath([origin], 18)} fill={mapColors.halo} />
-          <Path d={buildDotPath([origin], 10)} fill={mapColors.line} />
-          <Path d={buildDotPath([origin], 7)} fill={colors.ink} />
+          <MapPath d={buildDotPath([origin], 18)} fill={mapColors.halo} />
+          <MapPath d={buildDotPath([origin], 10)} fill={mapColors.line} />
+          <MapPath d={buildDotPath([origin], 7)} fill={colors.ink} />
         </G>
       )}
-      <Path d={buildGlyphPath([flag], PENNANT_GLYPH)} fill={mapColors.flag} />
-      <Path d={buildGlyphPath([flag], FLAGSTICK_GLYPH)} stroke={colors.ink} strokeWidth={1.6} />
-      <Path d={buildDotPath([flag], 2.6)} fill={colors.ink} />
+      <MapPath d={buildGlyphPath([flag], PENNANT_GLYPH)} fill={mapColors.flag} />
+      <MapPath d={buildGlyphPath([flag], FLAGSTICK_GLYPH)} stroke={colors.ink} strokeWidth={1.6} />
+      <MapPath d={buildDotPath([flag], 2.6)} fill={colors.ink} />
     </Svg>
   );
 };

@@ -1,6 +1,7 @@
 import PropTypes from 'prop-types';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors.js';
+import MapPath from './MapPath.jsx';
 
 const RoughLayer = ({
   contourPaths,
@@ -12,11 +13,11 @@ const RoughLayer = ({
 }) => (
   <G>
     {mapColors.contours.map((color, level) => (
-      <Path key={color} d={contourPaths[level]} fill={color} />
+      <MapPath key={color} d={contourPaths[level]} fill={color} />
     ))}
-    <Path d={tuftPath} stroke={mapColors.tuft} strokeWidth={1.1} />
-    <Path d={corridorPath} stroke={mapColors.semiRough} strokeWidth={corridorWidth} />
-    <Path d={mownPath} stroke={mapColors.semiRough} strokeWidth={2 * semiRoughWidth} />
+    <MapPath d={tuftPath} stroke={mapColors.tuft} strokeWidth={1.1} />
+    <MapPath d={corridorPath} stroke={mapColors.semiRough} strokeWidth={corridorWidth} />
+    <MapPath d={mownPath} stroke={mapColors.semiRough} strokeWidth={2 * semiRoughWidth} />
   </G>
 );
 

@@ -1,21 +1,22 @@
 import PropTypes from 'prop-types';
-import { G, Path } from 'react-native-svg';
+import { G } from 'react-native-svg';
 import { mapColors } from '../../../theme/mapColors.js';
 import ClippedGroup from './ClippedGroup.jsx';
+import MapPath from './MapPath.jsx';
 
 const WaterLayer = ({ areaPath, beachPath, wavePath, streamPath, streamWidth }) => (
   <G>
-    <Path d={beachPath} stroke={mapColors.shore} strokeWidth={26} />
-    <Path d={areaPath} stroke={mapColors.shore} strokeWidth={5} />
-    <Path d={streamPath} stroke={mapColors.shore} strokeWidth={streamWidth + 4} />
-    <Path d={beachPath} stroke={mapColors.surf} strokeWidth={4} />
-    <Path d={streamPath} stroke={mapColors.water} strokeWidth={streamWidth} />
-    <Path d={areaPath} fill={mapColors.water} />
+    <MapPath d={beachPath} stroke={mapColors.shore} strokeWidth={26} />
+    <MapPath d={areaPath} stroke={mapColors.shore} strokeWidth={5} />
+    <MapPath d={streamPath} stroke={mapColors.shore} strokeWidth={streamWidth + 4} />
+    <MapPath d={beachPath} stroke={mapColors.surf} strokeWidth={4} />
+    <MapPath d={streamPath} stroke={mapColors.water} strokeWidth={streamWidth} />
+    <MapPath d={areaPath} fill={mapColors.water} />
     <ClippedGroup path={areaPath}>
-      <Path d={areaPath} stroke={mapColors.shallows} strokeWidth={5} />
-      <Path d={beachPath} stroke={mapColors.shallows} strokeWidth={16} />
+      <MapPath d={areaPath} stroke={mapColors.shallows} strokeWidth={7} />
+      <MapPath d={beachPath} stroke={mapColors.shallows} strokeWidth={16} />
     </ClippedGroup>
-    <Path d={wavePath} stroke={mapColors.wave} strokeWidth={1.2} />
+    <MapPath d={wavePath} stroke={mapColors.wave} strokeWidth={1.2} />
   </G>
 );
 

@@ -72,6 +72,24 @@ describe('a hole with outlines', () => {
     expect(buildHoleLayout({ ...hole, outlines }).bunkers).toHaveLength(1);
   });
 
+  test.each([
+    ['Beach', 1],
+    ['Lake', 0],
+  ])('with water named "%s" has %i seas', (name, expectedCount) => {
+    const hazard = { name, ...locateFromTee(200, 40) };
+    const outlines = { water: [buildRing(hazard)] };
+
+    expect(buildHoleLayout({ ...hole, hazards: [hazard], outlines }).seas).toHaveLength(
+      expectedCount,
+    );
+  });
+
+  test('lists the parts that had to be sketched', () => {
+    const outlines = { fairways: [buildRing(locateFromTee(250))] };
+
+    expect(buildHoleLayout({ ...hole, outlines }).sketchedParts).toEqual(['green']);
+  });
+
   test('gets no fairway when it is a par 3 without one', () => {
     const parThree = buildHole(3);
     const outlines = { greens: [buildRing(parThree.green.centre)] };

@@ -39,6 +39,13 @@ test('gives no total length for a tee that one hole lacks', async () => {
   expect(screen.getByLabelText('Total: Par 8')).toBeVisible();
 });
 
+test('offers no choice of tee when the club has only one', async () => {
+  await renderCourse({ holes: [{ ...buildHole(1), lengthsByTee: { white: 390 } }] });
+
+  expect(screen.getByText('Start a round')).toBeVisible();
+  expect(screen.queryByText('White')).toBeNull();
+});
+
 test('converts lengths when metres are chosen', async () => {
   const { user } = await renderCourse({ holes: [buildHole(1)] });
 
