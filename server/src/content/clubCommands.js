@@ -4,6 +4,7 @@ import { emailSchema } from '../../../common/fields.schema.js';
 import { addStaff } from '../console/staff/staff.queries.js';
 import { createDatabase } from '../db/database.js';
 import { migrateDatabase } from '../db/migrate.js';
+import { decodeText } from '../imports/text.js';
 import { readSettings } from '../settings.js';
 import { dumpContent } from './dumpContent.js';
 import { loadContent } from './loadContent.js';
@@ -25,10 +26,10 @@ async function runWithDatabase(work) {
 
 async function readJsonFile(filePath) {
   try {
-    // TextDecoder drops the byte order mark that Windows editors add.
-    return JSON.parse(new TextDecoder().decode(await readFile(filePath)));
+    return JSON.parse(decodeText(await readFile(filePath)));
   } catch (error) {
-    throw new Error(`Cannot read ${filePath} as JSON: ${error.message}`, { cause: error });
+    const reason = error.message.replace(/\s+/g, ' ');
+    throw new Error(`Cannot read ${filePath} as JSON: ${reason}`, { cause: error });
   }
 }
 

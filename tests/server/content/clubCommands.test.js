@@ -81,6 +81,16 @@ test('load names a file that is not JSON', async () => {
   });
 });
 
+test('load reads a file saved as Windows-1252', async () => {
+  await writeFile(
+    join(directory, 'windows.json'),
+    '{ "tips": [{ "title": "Hire", "body": "£5" }] }',
+    'latin1',
+  );
+  await runClub(['load', 'windows.json']);
+  assert.equal((await readAllContent(service.db, service.clock.now())).tips[0].body, '£5');
+});
+
 test('preview needs no database', async () => {
   await writeFile(join(directory, 'menu.csv'), 'Section,Name,Price\nMains,Pie,£9\n');
   const { stdout } = await runClub(['preview', 'menu', 'menu.csv'], { DATABASE_URL: '' });

@@ -8,8 +8,8 @@ import { Problem } from '../../http/problem.js';
 import { formatMegabytes } from '../../media/mediaFiles.js';
 import { createUploadStorage, MAX_BYTES_BY_INPUT } from './uploadStorage.js';
 
-// An import's preview carries its whole source in one field.
-const MAX_FIELD_BYTES = LIMITS.geoJsonBytes;
+// The largest field holds cells pasted from a spreadsheet.
+const MAX_FIELD_BYTES = LIMITS.spreadsheetBytes;
 const MAX_FIELD_COUNT = 1000;
 // The largest form has a flyover, its poster and some text.
 const MAX_BODY_BYTES = LIMITS.videoBytes + LIMITS.imageBytes + LIMITS.jsonBodyBytes;
