@@ -26,7 +26,7 @@ async function runWithDatabase(work) {
 
 async function readJsonFile(filePath) {
   try {
-    return JSON.parse(decodeText(await readFile(filePath)));
+    return JSON.parse(decodeText(await readFile(filePath), 'Save it as UTF-8.'));
   } catch (error) {
     const reason = error.message.replace(/\s+/g, ' ');
     throw new Error(`Cannot read ${filePath} as JSON: ${reason}`, { cause: error });

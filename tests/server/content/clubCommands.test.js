@@ -81,14 +81,13 @@ test('load names a file that is not JSON', async () => {
   });
 });
 
-test('load reads a file saved as Windows-1252', async () => {
+test('load refuses a file saved as Windows-1252', async () => {
   await writeFile(
     join(directory, 'windows.json'),
     '{ "tips": [{ "title": "Hire", "body": "£5" }] }',
     'latin1',
   );
-  await runClub(['load', 'windows.json']);
-  assert.equal((await readAllContent(service.db, service.clock.now())).tips[0].body, '£5');
+  await assert.rejects(runClub(['load', 'windows.json']), { code: 1, stderr: /Save it as UTF-8/ });
 });
 
 test('preview needs no database', async () => {
