@@ -14,8 +14,14 @@ import { SettingsError } from './settings.js';
 
 const WAITING_LIST_SWEEP_INTERVAL_MS = 10_000;
 const SIGN_IN_CLEANUP_INTERVAL_MS = 3_600_000;
-// Node's default of 5 minutes is too short to upload a 500 MB video over a slow connection.
-const REQUEST_TIMEOUT_MS = 30 * 60_000;
+
+const HTTP_OPTIONS = {
+  // Node's default of 5 minutes is too short to upload a 500 MB video over a slow connection.
+  requestTimeout: 30 * 60_000,
+  // At Node's default of 5 seconds, a busy process resets connections that a client or proxy has
+  // just reused. This is longer than the 60 seconds for which proxies usually keep one idle.
+  keepAliveTimeout: 75_000,
+};
 
 export const systemClock = { now: () => new Date() };
 
@@ -58,7 +64,7 @@ export async function startService({ settings, logger, clock = systemClock }) {
   const dependencies = { db, changeListener, mailer, clock, settings, logger };
 
   // Nothing has connected yet, so a failure to listen leaves nothing open.
-  const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, createApp(dependencies));
+  const server = createServer(HTTP_OPTIONS, createApp(dependencies));
   await startListening(server, settings);
   await changeListener.connect();
   const loops = startBackgroundLoops(dependencies);

@@ -65,3 +65,25 @@ export async function tryBookPlaces(db, tokenHash, draft) {
     throw error;
   }
 }
+
+/**
+ * The event, but only if the session is valid and its guest has no booking for that event or
+ * idempotency key. One statement, so both facts come from the same snapshot.
+ */
+export async function findEventIfNeverBooked(
+  db,
+  tokenHash,
+  { createdAt, eventId, idempotencyKey },
+) {
+  const { rows } = await db.query({
+    name: 'find-event-if-never-booked',
+    text: `
+      SELECT ${EVENT_COLUMNS} FROM events, guest_sessions
+      WHERE id = $3 AND token_hash = $1 AND expires_at > $2 AND NOT EXISTS (
+        SELECT FROM bookings
+        WHERE guest_id = guest_sessions.guest_id AND (event_id = $3 OR idempotency_key = $4)
+      )`,
+    values: [tokenHash, createdAt, eventId, idempotencyKey],
+  });
+  return rows[0];
+}

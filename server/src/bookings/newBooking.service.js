@@ -6,7 +6,7 @@ import { Problem } from '../http/problem.js';
 import { queueBookingMail } from '../mail/outbox.queries.js';
 import { findBookingByKey, findLiveBookingId, insertBooking } from './bookings.queries.js';
 import { getBookingWithEvent } from './bookings.service.js';
-import { tryBookPlaces } from './newBooking.queries.js';
+import { findEventIfNeverBooked, tryBookPlaces } from './newBooking.queries.js';
 import { createReference } from './reference.js';
 import { throwIfRefused } from './refusals.js';
 import { lockEventForBooking } from './waitingList.service.js';
@@ -25,14 +25,9 @@ function buildDraft({ eventId, partySize, note, acceptsWaiting, idempotencyKey =
   };
 }
 
-function decideStatus(event, { partySize, acceptsWaiting, createdAt }) {
+function findRefusal(event, { partySize, acceptsWaiting, createdAt }) {
   const refusal = findBookingRefusal(event, partySize, createdAt);
-  if (refusal && acceptsWaiting) {
-    throwIfRefused(findWaitingListRefusal(event, partySize, createdAt), event);
-    return 'pending';
-  }
-  throwIfRefused(refusal, event);
-  return 'confirmed';
+  return refusal && acceptsWaiting ? findWaitingListRefusal(event, partySize, createdAt) : refusal;
 }
 
 async function createBookingUnderLock(transaction, tokenHash, draft) {
@@ -49,7 +44,8 @@ async function createBookingUnderLock(transaction, tokenHash, draft) {
   const liveBookingId = await findLiveBookingId(transaction, guestId, event.id);
   if (liveBookingId) throw new Problem('already_booked', undefined, { bookingId: liveBookingId });
 
-  const status = decideStatus(event, draft);
+  throwIfRefused(findRefusal(event, draft), event);
+  const status = draft.partySize <= event.placesLeft ? 'confirmed' : 'pending';
   const bookingId = await insertBooking(transaction, { ...draft, guestId, status });
   // A concurrent request for another event, and so under another lock, took the key.
   if (!bookingId) throw new Problem('idempotency_key_reused');
@@ -64,12 +60,20 @@ async function createBookingUnderLock(transaction, tokenHash, draft) {
 
 /**
  * Books for the session `tokenHash`. With `request.acceptsWaiting`, a party that does not fit
- * joins the waiting list. Whatever the single statement refuses is decided under the event's lock.
+ * joins the waiting list. See "Locking" in docs/api.md.
  */
 export async function createBooking(db, tokenHash, request, now) {
-  const booked = await tryBookPlaces(db, tokenHash, buildDraft(request, now));
-  if (booked) return booked;
-  // A new draft has a new reference, in case the first one collided.
   const draft = buildDraft(request, now);
-  return db.runTransaction((transaction) => createBookingUnderLock(transaction, tokenHash, draft));
+  const booked = await tryBookPlaces(db, tokenHash, draft);
+  if (booked) return booked;
+
+  // Most of a rush is refused, and those requests need not queue for the event's lock.
+  const event = await findEventIfNeverBooked(db, tokenHash, draft);
+  if (event) throwIfRefused(findRefusal(event, draft), event);
+
+  // The first reference may be what the statement refused, if it collided.
+  const retryDraft = { ...draft, reference: createReference() };
+  return db.runTransaction((transaction) =>
+    createBookingUnderLock(transaction, tokenHash, retryDraft),
+  );
 }

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { lockEvent } from '../../../server/src/events/eventLookup.js';
 import { assertProblem } from '../../support/assertProblem.js';
 import { sendTogether } from '../../support/databaseState.js';
 import { fetchListedEvent, publishEvent } from '../../support/publishEvent.js';
@@ -48,6 +49,15 @@ describe('booking', () => {
     const response = await guest.bookEvent(event, 3);
     assertProblem(response, 409, 'event_full');
     assert.equal(response.body.placesLeft, 2);
+  });
+
+  test("is refused as full without waiting for the event's lock", async () => {
+    const { event, guest } = await setUpEvent({ capacity: 1 });
+    const response = await service.db.runTransaction(async (transaction) => {
+      await lockEvent(transaction, event.id);
+      return guest.bookEvent(event, 2).timeout(20_000);
+    });
+    assertProblem(response, 409, 'event_full');
   });
 
   test('is refused over maxPartySize', async () => {

@@ -24,6 +24,15 @@ const startTwoServers = (testContext, scriptPath) =>
     cluster.startServer(testContext, scriptPath),
   ]);
 
+function countOutcomes(results) {
+  const counts = {};
+  for (const { body, failure } of results) {
+    const outcome = failure ?? body.code ?? body.status;
+    counts[outcome] = (counts[outcome] ?? 0) + 1;
+  }
+  return counts;
+}
+
 async function raceForHundredPlaces(servers) {
   const event = await publishEvent(cluster, { capacity: 100 });
   const results = await runContended(cluster, event, {
@@ -37,8 +46,7 @@ test('1,000 guests racing over two processes buy exactly 100 places, each mailed
   const { results, soldCount } = await raceForHundredPlaces(await startTwoServers(t));
   const winners = results.filter(({ status }) => status === 201);
   assert.equal(soldCount, 100);
-  assert.equal(winners.length, 100);
-  assert.equal(results.filter(({ body }) => body?.code === 'event_full').length, 900);
+  assert.deepEqual(countOutcomes(results), { confirmed: 100, event_full: 900 });
 
   await waitForEmptyOutbox(cluster);
   const recipients = cluster.mailbox.messages.flatMap((message) => message.recipients);

@@ -21,8 +21,8 @@ async function bookOnePlace(server, event, session) {
       body: JSON.stringify({ partySize: 1 }),
     });
     return { session, status: response.status, body: await response.json() };
-  } catch {
-    return { session, status: null };
+  } catch (error) {
+    return { session, status: null, failure: error.cause?.code ?? error.message };
   }
 }
 
