@@ -6,6 +6,9 @@ import { styles } from '../../styles/season/seasonStats.styles.js';
 import AppText from '../AppText.jsx';
 import RowCard from '../RowCard.jsx';
 
+// Above this scale a long surname is wider than a small phone.
+const MAX_TITLE_SCALE = 1.7;
+
 const formatCellLabel = (title, heading, { value, caption }) =>
   [`${title}, ${heading}: ${value}`, caption].filter(Boolean).join(', ');
 
@@ -30,7 +33,11 @@ const FigureTable = ({ headings, rows }) => {
       {rows.map(({ title, badge, cells }, rowIndex) => (
         <View key={rowIndex} style={[layoutStyles.wrappingRow, styles.tableRow]}>
           <View accessible style={styles.tableTitle}>
-            <AppText variant="smallStrong" style={styles.tableTitleText}>
+            <AppText
+              variant="smallStrong"
+              maxFontSizeMultiplier={MAX_TITLE_SCALE}
+              style={styles.tableTitleText}
+            >
               {title}
             </AppText>
             {badge}
