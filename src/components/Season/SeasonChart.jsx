@@ -52,7 +52,8 @@ const SeasonChart = ({ cards, width, selectedIndex, onSelect }) => {
         <Path d={buildBarPath(pointsSeries.points, barWidth)} fill={colors.sandStrong} />
       </Svg>
       <Suspense>{grossSeries.points.length > 1 && <GrossLine layout={layout} />}</Suspense>
-      <Svg width={width} height={CHART_HEIGHT} style={styles.layer}>
+      {/* Wider than the plot, so that the last marker is not clipped. */}
+      <Svg width={width + spacing.sm} height={CHART_HEIGHT} style={styles.layer}>
         <Path
           d={buildMarkerPath(grossSeries.points, markerRadius)}
           fill={colors.card}

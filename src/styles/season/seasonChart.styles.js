@@ -7,7 +7,7 @@ export const styles = StyleSheet.create({
   card: { gap: spacing.sm },
   layer: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   touchArea: { pointerEvents: 'box-only' },
-  line: { position: 'absolute' },
+  line: { position: 'absolute', right: 0 },
   // The negative margins centre a label on its `left` and `top`.
   label: {
     position: 'absolute',
