@@ -14,8 +14,6 @@ function renderIcon(name) {
 /** A stored picture at `width` pixels. An external URL is left alone. */
 const getImageUrl = (url, width) => (url.startsWith('/') ? `${url}?w=${width}` : url);
 
-export { formatCount };
-
 /** The functions that every template has on `it`. Times are shown in `timeZone`. */
 export function createTemplateHelpers(timeZone) {
   const createFormatter = (pattern) => (instant) =>

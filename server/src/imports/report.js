@@ -28,8 +28,6 @@ export const formatList = (values) => listFormat.format(values.map(String));
 
 export const capitalise = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
-export const formatCount = (count, noun) => `${count} ${noun}${count === 1 ? '' : 's'}`;
-
 /** Returns "hole 4" or "holes 4, 5 and 9". */
 export const formatHoles = (numbers) =>
   `${numbers.length === 1 ? 'hole' : 'holes'} ${formatList(numbers)}`;

@@ -138,6 +138,17 @@ describe('the green', () => {
     assert.match(joinTexts(warnings), /Hole 1 shares its green with hole 2/);
   });
 
+  test('may be shared with the same hole of another course', () => {
+    const hole = readFirstHole({
+      green: buildArea({ golf: 'green' }, [125, 300], 45, 15),
+      otherLine: buildFirstLine([
+        [-200, 300],
+        [100, 300],
+      ]),
+    });
+    assert.deepEqual(toMetres(hole.green.centre), [150, 300]);
+  });
+
   test('is the part of a multipolygon in which the line ends', () => {
     const parts = [[buildRing([0, 0], 10)], [buildRing([150, 304], 10)]];
     const hole = readFirstHole({ green: buildFeature({ golf: 'green' }, 'MultiPolygon', parts) });

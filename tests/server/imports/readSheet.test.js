@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { LIMITS } from '../../../common/limits.js';
 import { createReport } from '../../../server/src/imports/report.js';
 import { readSheet } from '../../../server/src/imports/sheet/readSheet.js';
@@ -99,4 +99,12 @@ test('refuses a workbook that is cut short', async () => {
 test('refuses a small workbook that unpacks to a huge sheet', async () => {
   const archive = zipSync({ 'xl/worksheets/sheet1.xml': new Uint8Array(21 * 1024 * 1024) });
   await assert.rejects(readCells(archive), /5,000 rows/);
+});
+
+test("refuses a stray value in a worksheet's last cell", async () => {
+  const path = 'xl/worksheets/sheet1.xml';
+  const files = unzipSync(await toWorkbook({ Bar: [['Name']] }));
+  const lastRow = '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>';
+  files[path] = strToU8(strFromU8(files[path]).replace('</sheetData>', `${lastRow}</sheetData>`));
+  await assert.rejects(readCells(zipSync(files)), /5,000 rows/);
 });

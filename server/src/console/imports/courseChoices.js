@@ -1,8 +1,8 @@
 import { METRES_PER_YARD } from '../../../../common/geometry.js';
+import { formatCount } from '../../formatCount.js';
 import { measureLength } from '../../imports/course/plane.js';
 import { HOLE_NUMBERS } from '../../imports/course/route.js';
 import { formatColumnLetters } from '../../imports/sheet/columns.js';
-import { formatCount } from '../templateHelpers.js';
 import { buildFieldName, buildRowSelect } from './choices.js';
 
 const MAX_LISTED_LINES = 100;

@@ -1,10 +1,10 @@
 import { matchRecords } from '../../content/matchRecords.js';
 import { findRestaurant, listMenuItems } from '../../dining/dining.queries.js';
 import { getMenuItemKey, mergeMenu, replaceMenu } from '../../dining/dining.service.js';
+import { formatCount } from '../../formatCount.js';
 import { Problem } from '../../http/problem.js';
 import { groupBy } from '../../imports/collections.js';
 import { readMenu } from '../../imports/menu/readMenu.js';
-import { formatCount } from '../templateHelpers.js';
 import { describeMenuChoices, readMenuOptions } from './menuChoices.js';
 
 const FIELD_LABELS = {

@@ -1,6 +1,7 @@
 import { HOLE_COUNT } from '../../../../common/limits.js';
+import { formatCount } from '../../formatCount.js';
 import { findMinBy, groupBy, listUnique } from '../collections.js';
-import { formatCount, formatList, ImportError, quoteText } from '../report.js';
+import { formatList, ImportError, quoteText } from '../report.js';
 import { toKey } from '../text.js';
 import { measureDistance, measureGap, measureLength } from './plane.js';
 import { selectShapes } from './shapes.js';

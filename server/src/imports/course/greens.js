@@ -71,8 +71,11 @@ function chooseCentre({ number, path }, area, lines, report) {
   const centroid = getCentroid(area);
   if (!containsPoint(area, end)) return centroid;
 
+  // A line with the same number may be a repeat of this hole, or that hole of another course.
+  const isOtherHole = (line) =>
+    line.number !== number || measureDistance(line.path.at(-1), end) > MAX_GREEN_GAP_METRES;
   const sharer = lines.find(
-    (line) => line.number && line.number !== number && containsPoint(area, line.path.at(-1)),
+    (line) => line.number && isOtherHole(line) && containsPoint(area, line.path.at(-1)),
   );
   if (sharer) {
     report.addWarning(

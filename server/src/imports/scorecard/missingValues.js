@@ -1,5 +1,6 @@
 import { HOLE_COUNT } from '../../../../common/limits.js';
-import { formatCount, formatHoles } from '../report.js';
+import { formatCount } from '../../formatCount.js';
+import { formatHoles } from '../report.js';
 
 const IS_MISSING_BY_NOUN = {
   par: (hole) => hole.par === null,

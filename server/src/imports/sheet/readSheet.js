@@ -88,7 +88,7 @@ function chooseWorksheet(worksheets, { sheetName, isHeading }, report) {
 export async function readSheet(bytes, options, report) {
   if (bytes.length > LIMITS.spreadsheetBytes) throw createSizeError(LIMITS.spreadsheetBytes);
   const isWorkbook = isZipArchive(bytes);
-  const worksheets = isWorkbook ? await readWorkbook(bytes, MAX_RECORDS + 1) : [];
+  const worksheets = isWorkbook ? await readWorkbook(bytes) : [];
   const sheet = isWorkbook
     ? chooseWorksheet(worksheets, options, report)
     : { records: parseDelimitedText(bytes, options.isHeading) };
