@@ -227,6 +227,17 @@ describe('hazards', () => {
     assert.deepEqual([hazards.length, nextHole.hazards.length], [0, 1]);
   });
 
+  test('leave out a stream inside a pond', () => {
+    const { hazards } = readFirstHole({
+      stream: buildLine({ waterway: 'stream' }, CROSSING),
+      pond: buildArea({ natural: 'water' }, [150, 120], 30),
+    });
+    assert.deepEqual(
+      hazards.map(({ name }) => name),
+      ['Water', 'Water carry'],
+    );
+  });
+
   test('leave out a stream in a culvert', () => {
     const culvert = buildLine({ waterway: 'stream', tunnel: 'culvert' }, CROSSING);
     assert.deepEqual(readFirstHole({ culvert }).hazards, []);

@@ -34,6 +34,9 @@ function markWater(shape, { path }) {
  * centroid, and water wherever the line of play crosses it, or else where it passes closest.
  */
 export function listHazards(hole) {
+  // OpenStreetMap continues a stream's line through any pond that it feeds.
+  const isInPond = (point) =>
+    hole.shapes.some((shape) => shape.kind === 'water' && containsPoint(shape, point));
   const candidates = hole.shapes
     .filter(({ kind }) => kind in CLUSTER_METRES_BY_KIND)
     .flatMap((shape) => {
@@ -41,6 +44,7 @@ export function listHazards(hole) {
       return marks.map((mark) => ({ ...mark, kind: shape.kind }));
     })
     .filter(({ along, distance }) => along >= MIN_METRES_FROM_TEE || distance === 0)
+    .filter(({ kind, point }) => kind !== 'stream' || !isInPond(point))
     .sort((a, b) => a.along - b.along || a.distance - b.distance);
 
   const hazards = [];
