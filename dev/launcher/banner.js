@@ -14,6 +14,7 @@ export function printBanner(appPort, details) {
 
   const rows = {
     'App in a browser': `http://localhost:${appPort}`,
+    'At phone size': `http://localhost:${appPort}/phone.html`,
     'App on a phone': phoneUrl ?? 'this machine is on no network',
     ...details,
   };

@@ -13,6 +13,8 @@ export function startExpoServer({ port, devOptions }) {
     env: {
       ...process.env,
       ...EXPO_ENVIRONMENT,
+      // Metro cannot serve a lazy chunk from outside its project root, which is dev/.
+      EXPO_NO_METRO_LAZY: '1',
       EXPO_PUBLIC_DEV_OPTIONS: JSON.stringify(devOptions),
     },
     // Without a terminal of its own, Expo neither clears the screen nor takes over Ctrl-C.

@@ -21,7 +21,10 @@ const HeroPage = ({ barTitle, imageUrl, fallback, query, footer, children }) => 
   return (
     <Page isUnderStatusBar>
       {isPictureVisible ? (
-        <BackButton mode="raised" style={[styles.floatingBack, { top: insets.top }]} />
+        <>
+          <View style={[styles.statusBarScrim, { height: insets.top }]} />
+          <BackButton mode="raised" style={[styles.floatingBack, { top: insets.top }]} />
+        </>
       ) : (
         <View style={[styles.solidBar, { paddingTop: insets.top }]}>
           <TopBar title={barTitle} />
