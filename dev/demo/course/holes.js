@@ -1,7 +1,8 @@
 import { createLocalProjection, METRES_PER_YARD } from '../../../common/geometry.js';
 import { formatNextMidnight, getDayOfYear } from '../clubCalendar.js';
+import { getFlyoverPaths } from './flyovers.js';
 import { buildHoleLayout } from './holeLayout.js';
-import { findBurnCrossings, findBurnLines, findSeaRings } from './nearbyWater.js';
+import { findBeachPoint, findBurnCrossings, findBurnLines, findSeaRings } from './nearbyWater.js';
 import { buildScorecard } from './scorecard.js';
 
 const projection = createLocalProjection({ lat: 55.62, lng: -1.74 });
@@ -36,10 +37,12 @@ function buildOutlines({ line, fairways, green, bunkers, ponds, teeBoxes }) {
 /** Sorted by distance from the tee. */
 function buildHazards({ line, bunkers, ponds }) {
   const [tee] = line.points;
+  const beachPoint = findBeachPoint(line);
   return [
     ...bunkers.map(({ centre }) => ({ name: 'Bunker', point: centre })),
     ...ponds.map(({ centre }) => ({ name: 'Pool', point: centre })),
     ...findBurnCrossings(line).map((point) => ({ name: 'Burn', point })),
+    ...(beachPoint ? [{ name: 'Beach', point: beachPoint }] : []),
   ]
     .sort((first, second) => first.point.distanceTo(tee) - second.point.distanceTo(tee))
     .map(({ name, point }) => ({ name, ...toPosition(point) }));
@@ -61,8 +64,7 @@ function buildHole(scorecardHole, now) {
     hazards: buildHazards(layout),
     outlines: buildOutlines(layout),
     pin: buildPin(layout.green, scorecardHole.number, now),
-    flyoverUrl: null,
-    flyoverPosterUrl: null,
+    ...getFlyoverPaths(scorecardHole.number),
   };
 }
 

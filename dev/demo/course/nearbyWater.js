@@ -7,16 +7,20 @@ import { BURNS, SEA_RING, SHORELINE } from './landscape.js';
 import { toPoints } from './shapes.js';
 
 const IN_PLAY_YARDS = 110;
+const LINE_SEGMENT_COUNT = 10;
 // Wide enough that a clipped edge is off the map, however the hole is rotated.
 const CLIP_MARGIN_YARDS = 320;
 
 const toPairs = (points) => points.map((point) => point.toArray());
 
+const sampleLine = (line) => new Path(line.points).getSpacedPoints(LINE_SEGMENT_COUNT);
+
+const measureNearest = (point, samples) =>
+  Math.min(...samples.map((sample) => sample.distanceTo(point)));
+
 function isInPlay(waterPoints, line) {
-  const samples = new Path(line.points).getSpacedPoints(10);
-  return samples.some((sample) =>
-    waterPoints.some((point) => point.distanceTo(sample) < IN_PLAY_YARDS),
-  );
+  const samples = sampleLine(line);
+  return waterPoints.some((point) => measureNearest(point, samples) < IN_PLAY_YARDS);
 }
 
 function clipToHole(feature, line) {
@@ -27,7 +31,7 @@ function clipToHole(feature, line) {
 
 /** Open rings: the first point is not repeated. */
 export function findSeaRings(line) {
-  if (!isInPlay(SHORELINE, line)) return [];
+  if (!findBeachPoint(line)) return [];
   const sea = polygon([toPairs([...SEA_RING, SEA_RING[0]])]);
   return clipToHole(sea, line).map((ring) => ring.slice(0, -1));
 }
@@ -42,3 +46,11 @@ export const findBurnCrossings = (line) =>
     const { features } = lineIntersect(lineString(toPairs(burn)), lineString(toPairs(line.points)));
     return toPoints(features.map((feature) => feature.geometry.coordinates));
   });
+
+/** The shoreline point nearest the second half of the hole, or undefined for an inland hole. */
+export function findBeachPoint(line) {
+  const samples = sampleLine(line).slice(LINE_SEGMENT_COUNT / 2);
+  const distances = SHORELINE.map((point) => measureNearest(point, samples));
+  const minDistance = Math.min(...distances);
+  return minDistance < IN_PLAY_YARDS ? SHORELINE[distances.indexOf(minDistance)] : undefined;
+}

@@ -102,6 +102,7 @@ test('each hazard lies on an outline of its kind', () => {
     const matchers = {
       Bunker: (hazard) => isInside(hazard, outlines.bunkers),
       Pool: (hazard) => isInside(hazard, outlines.water),
+      Beach: (hazard) => isOnLine(hazard, outlines.water),
       Burn: (hazard) => isOnLine(hazard, outlines.streams),
     };
     for (const hazard of hazards)
@@ -114,6 +115,14 @@ test('each bunker outline has a hazard', () => {
     const hasHazard = (ring) => hazards.some((hazard) => isInside(hazard, [ring]));
     assert.ok(outlines.bunkers.every(hasHazard), `hole ${number}`);
   }
+});
+
+test('the holes beside the sea have a Beach hazard', () => {
+  const coastalHoles = holes.filter(({ hazards }) => hazards.some(({ name }) => name === 'Beach'));
+  assert.deepEqual(
+    coastalHoles.map((hole) => hole.number),
+    [2, 3, 4, 5, 6, 7, 8, 9],
+  );
 });
 
 test('each hole has one tip', () => {
