@@ -3,9 +3,10 @@ import { parseArgs } from 'node:util';
 import { LIMITS } from '../../../common/limits.js';
 import { assertFileSize } from '../media/mediaFiles.js';
 import { readCourse } from './course/readCourse.js';
+import { ROLE_NAMES as MENU_ROLE_NAMES } from './menu/layout.js';
 import { readMenu } from './menu/readMenu.js';
 import { ImportError, limitMessages } from './report.js';
-import { listUnits } from './scorecard/headings.js';
+import { listUnits, ROLE_NAMES as SCORECARD_ROLE_NAMES } from './scorecard/headings.js';
 import { describeIncompleteCard, describeMissingValues } from './scorecard/missingValues.js';
 import { readScorecard } from './scorecard/readScorecard.js';
 
@@ -30,6 +31,7 @@ const IMPORTERS = {
     read: readScorecard,
     maxBytes: LIMITS.spreadsheetBytes,
     optionNames: ['map', 'unit', 'womens-tees', 'sheet'],
+    roleNames: [...SCORECARD_ROLE_NAMES, 'tee:NAME', 'par:TEE', 'stroke-index:TEE'],
     outputKey: 'holes',
     describeGaps: describeIncompleteCard,
   },
@@ -37,6 +39,7 @@ const IMPORTERS = {
     read: readMenu,
     maxBytes: LIMITS.spreadsheetBytes,
     optionNames: ['map', 'tag', 'currency', 'sheet'],
+    roleNames: MENU_ROLE_NAMES,
     outputKey: 'menuItems',
     describeGaps: () => [],
   },
@@ -94,6 +97,9 @@ export async function runPreviewCommand(args, output = console) {
   const { errors, warnings, ...result } = await importer.read(await readFile(path), options);
 
   for (const warning of limitMessages(warnings)) output.error(`Warning: ${formatMessage(warning)}`);
+  if ([...warnings, ...errors].some(({ option }) => option?.includes('=ROLE'))) {
+    output.error(`ROLE is one of: ${importer.roleNames.join(', ')}.`);
+  }
   if (errors.length > 0) throw new ImportError(limitMessages(errors).map(formatMessage).join('\n'));
   const records = result[importer.outputKey];
   for (const text of importer.describeGaps(records)) output.error(`Warning: ${text}`);

@@ -39,6 +39,11 @@ test("applies a scorecard's options", async () => {
   assert.deepEqual([holes[0].lengthsByTee.tiger, holes[0].parsByTee], [109, { red: 5, tiger: 5 }]);
 });
 
+test('lists the roles when a message asks for one', async () => {
+  const { stderr } = await runPreview('menu', 'Name,Members\nDhal,9');
+  assert.match(stderr, /ROLE is one of: section, name, description, price/);
+});
+
 test("applies a menu's options", async () => {
   const options = ['--tag', 'VG=vegan', '--currency', '£'];
   const { menuItems } = await runPreview('menu', 'Name,Price,Tags\nDhal,9,VG', ...options);

@@ -168,3 +168,8 @@ describe('errors', () => {
       assert.match(joinTexts((await readText(text)).errors), expected));
   }
 });
+
+test('warns when the first section is named above the headings', async () => {
+  const { warnings } = await readText('Starters\nItem,Price\nSoup,6\nMains\nPie,14');
+  assert.match(joinTexts(warnings), /Row 3: no section is named .* under "Menu"/);
+});

@@ -45,6 +45,27 @@ const LAYOUTS = {
     ...HOLE_ROWS,
   ],
   'a rating beside a tee': replaceCell(ROWS, 0, 3, 'White 71.2/128'),
+  "men's and women's ratings": ROWS.with(0, [
+    'Hole',
+    'Par',
+    'SI',
+    'White M 71.2/128',
+    'Red W: 69.4 - 118',
+  ]),
+  'a rating for men only': replaceCell(ROWS, 0, 3, 'White (M) 71.2/128'),
+  'labelled ratings': ROWS.with(0, [
+    'Hole',
+    'Par',
+    'SI',
+    'White CR 71.2 Slope 128',
+    'Red (SSS 70)',
+  ]),
+  'initials for men and ladies': ROWS.with(0, ['Hole', 'Par', 'SI', 'White (M)', 'Red (L)']),
+  'a column for holes won and lost': buildCardRows({ 'W/L': () => '+' }),
+  'nines headed Front and Back': [
+    [...HEADER.with(0, 'Front'), ...HEADER.with(0, 'Back')],
+    ...FRONT_NINE.map((row, index) => [...row, ...BACK_NINE[index]]),
+  ],
   'a row of units': [HEADER, ['', '', '', 'yards', 'yards'], ...HOLE_ROWS],
 };
 

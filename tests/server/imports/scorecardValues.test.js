@@ -23,6 +23,16 @@ describe('columns that are not recognised', () => {
     assert.match(joinTexts(warnings), /Column F \("Tiger"\) was not recognised/);
   });
 
+  test('get the option for a tee only if they hold lengths', async () => {
+    const { warnings } = await readRows(buildCardRows({ Tiger: () => 400, Putts: () => 2 }), {
+      unit: 'yards',
+    });
+    assert.deepEqual(
+      warnings.map(({ option }) => option),
+      ['--map "Tiger=tee"', '--map "Putts=ROLE"'],
+    );
+  });
+
   test('include a heading that only starts with a colour', async () => {
     assert.deepEqual((await readRows(buildCardRows({ 'Green depth': () => 35 }))).holes, CARD);
   });
@@ -55,6 +65,18 @@ describe("women's pars and stroke indexes", () => {
     const { holes, warnings } = await readRows(rows);
     assert.deepEqual(holes[0].strokeIndexesByTee, { red: 12 });
     assert.match(joinTexts(warnings), /shortest tee, red/);
+  });
+
+  test("go to a tee headed as women's in preference to a shorter one", async () => {
+    const juniorRows = buildCardRows({ "Ladies' SI": reverseIndex, Blue: () => 90 });
+    const { holes } = await readRows(replaceCell(juniorRows, 0, 4, 'Ladies Red'));
+    assert.deepEqual(holes[0].strokeIndexesByTee, { red: 12 });
+  });
+
+  test("do not replace the men's on a card's only tee", async () => {
+    const { holes, warnings } = await readRows(rows.map((row) => row.toSpliced(4, 1)));
+    assert.equal(holes[0].strokeIndexesByTee.white, undefined);
+    assert.match(joinTexts(warnings), /no tee of their own/);
   });
 
   test('cannot go to a tee that the card lacks', async () => {
@@ -101,6 +123,21 @@ describe('lengths', () => {
       await readFirstLength(replaceCell(ROWS, 0, 3, 'White (m)')),
       WHITE_METRES_IN_YARDS,
     );
+  });
+
+  test('get a warning when only an "M" says metres', async () => {
+    const { warnings } = await readRows(replaceCell(ROWS, 0, 3, 'White (M)'));
+    assert.match(joinTexts(warnings), /read as metres. Say so if it means men/);
+  });
+
+  test('are checked against a Total under each nine', async () => {
+    const [header, ...holeRows] = ROWS;
+    const rows = [
+      [...header, ...header],
+      ...holeRows.slice(0, 9).map((row, index) => [...row, ...holeRows[index + 9]]),
+      ['Total', 36, '', 3096, 2556, 'Total', 36, '', 3177, 2637],
+    ];
+    assert.deepEqual((await readRows(rows, { unit: 'yards' })).warnings, []);
   });
 
   test('are converted when a title above holes in columns says metres', async () => {

@@ -79,13 +79,14 @@ export const scorecardImporter = {
 
   async preview(bytes, form, storedHoles) {
     const publishedTees = listTeeNames(storedHoles).map(getTeeKey);
-    const card = await readScorecard(bytes, { ...readScorecardOptions(form), publishedTees });
+    const options = readScorecardOptions(form);
+    const card = await readScorecard(bytes, { ...options, publishedTees });
     const holes = mergeCard(card, storedHoles);
     const table = buildScorecardTable(holes, storedHoles);
     return {
       ...(card.errors.length > 0 ? { errors: card.errors } : validateHoles(holes)),
       warnings: card.warnings,
-      choices: describeScorecardChoices(card),
+      choices: describeScorecardChoices(card, options),
       stats: holes.length > 0 ? listStats(holes, storedHoles, table) : [],
       table,
     };

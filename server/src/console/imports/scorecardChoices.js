@@ -24,13 +24,23 @@ const ROLE_OPTIONS = buildOptions({
   ignore: 'Leave out',
 });
 
+/**
+ * Undefined until the editor changes the inferred tees, so that the inference follows the other
+ * choices and its warning stays on the page.
+ */
+function readWomensTees(form) {
+  if (!form.getText('hasWomensTees')) return undefined;
+  const tees = form.getList('womensTees');
+  return JSON.stringify(tees) === form.getText('inferredWomensTees') ? undefined : tees;
+}
+
 export function readScorecardOptions(submittedForm) {
   const form = dropOtherSheetChoices(submittedForm);
   const getTeeName = (address) => form.getText(buildFieldName('tee', address)) ?? '';
   return {
     sheetName: form.getText('sheetName'),
     unit: form.getText('unit'),
-    womensTees: form.getText('hasWomensTees') ? form.getList('womensTees') : undefined,
+    womensTees: readWomensTees(form),
     mapping: form
       .getEntries('role')
       .map(([address, role]) => [address, role.endsWith(':') ? role + getTeeName(address) : role]),
@@ -53,7 +63,7 @@ const listColumnFields = ({ address, role }, title) => [
   },
 ];
 
-export function describeScorecardChoices(card) {
+export function describeScorecardChoices(card, options) {
   const { fields, hiddenValues } = describeSheetChoice(card);
   if (card.hasLengths) {
     fields.push({
@@ -67,12 +77,14 @@ export function describeScorecardChoices(card) {
   if (card.hasWomensValues && card.tees.length > 0) {
     // Unticked checkboxes send nothing, which would otherwise mean that they were not shown.
     hiddenValues.hasWomensTees = 'yes';
+    const checkedTees = card.tees.filter((tee) => card.womensTees.includes(tee));
+    if (!options.womensTees) hiddenValues.inferredWomensTees = JSON.stringify(checkedTees);
     fields.push({
       name: 'womensTees',
       label: "Women's pars and indexes apply to",
       type: 'checkboxes',
       options: card.tees.map((tee) => ({ value: tee, label: capitalise(tee) })),
-      value: card.womensTees.join('\n'),
+      value: checkedTees.join('\n'),
     });
   }
   return { fields, hiddenValues, groups: describeColumnGroups(card, listColumnFields) };

@@ -19,7 +19,7 @@ const HEADING_PATTERNS = [
   ['tags', /^(diet|dietary(tags?|info|information)?|tags?)$/],
   ['allergens', /^(allergens?|contains)$/],
 ];
-const ROLES = [...HEADING_PATTERNS.map(([role]) => role), ...DIETARY_TAGS, 'ignore'];
+export const ROLE_NAMES = [...HEADING_PATTERNS.map(([role]) => role), ...DIETARY_TAGS, 'ignore'];
 const ROLES_BY_OPTIONAL_FIELD = {
   description: ['description'],
   priceText: ['price'],
@@ -38,10 +38,10 @@ export const createHeadingTest = (mapping) => (text) =>
   Boolean(findMappedRole(mapping, text) ?? (recogniseHeading(text) && !recogniseTag(text)));
 
 function parseRole(text) {
-  const role = ROLES.find((name) => toKey(name) === toKey(text));
+  const role = ROLE_NAMES.find((name) => toKey(name) === toKey(text));
   if (role) return role;
   throw new ImportError(
-    `${quoteText(text)} is not a part of a menu. Use one of: ${ROLES.join(', ')}.`,
+    `${quoteText(text)} is not a part of a menu. Use one of: ${ROLE_NAMES.join(', ')}.`,
   );
 }
 

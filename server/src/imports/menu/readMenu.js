@@ -57,6 +57,12 @@ function assignSections({ bodyRows, columns }, report) {
       `Read as section names, because they have no price: ${formatList(headings)}.`,
     );
   }
+  if (dishRows[0]?.section === DEFAULT_SECTION && dishRows.at(-1).section !== DEFAULT_SECTION) {
+    report.addWarning(
+      `Row ${dishRows[0].number}: no section is named between the headings and this dish, ` +
+        `so the first dishes are under ${quoteText(DEFAULT_SECTION)}.`,
+    );
+  }
   return dishRows;
 }
 
@@ -118,7 +124,7 @@ export async function readMenu(bytes, options = {}) {
   const { rows, ...sheet } = await readSheet(bytes, { sheetName, isHeading }, report);
   const layout = readLayout(rows, mapping);
   const { columns } = layout;
-  reportUnmatchedColumns({ columns, mapping, exampleRole: 'description' }, report);
+  reportUnmatchedColumns({ columns, mapping }, report);
   reportRoleProblems(columns, report);
 
   const isWorkbook = sheet.sheetName !== undefined;

@@ -15,7 +15,9 @@ const MENS_WORD = /^(mens?|gents)$/;
 const LENGTH_WORD = /^(lengths?|distances?)$/;
 const UNIT_WORDS = { yards: /^(yards?|yardages?|yds?)$/, metres: /^(metres?|meters?|mtrs?|m)$/ };
 
-const RATING_AND_SLOPE = /\d\d[.,]\d ?\/ ?\d{2,3}/g;
+// "Slope 128" or "CR 71.2", and "71.2" or "71.2/128".
+const LABELLED_RATING = /\b((course )?rating|slope|cr|sr|sss)\W{0,3}\d{2,3}([.,]\d)?\b/gi;
+const UNLABELLED_RATING = /\b\d\d[.,]\d(\W{1,3}\d{2,3})?\b/g;
 
 const DEFAULT_TEE_NAME = 'main';
 export const UNITS = Object.keys(UNIT_WORDS);
@@ -30,6 +32,17 @@ const ROLES_BY_NAME = new Map([
   ['tee', { field: 'length' }],
   ['ignore', { field: 'ignore' }],
 ]);
+
+export const ROLE_NAMES = [...ROLES_BY_NAME.keys()];
+
+const isWomensWord = (word) => WOMENS_WORD.test(word) || word === 'w' || word === 'l';
+const isMensWord = (word) => MENS_WORD.test(word) || word === 'm';
+
+export const mentionsWomen = (heading) => splitWords(heading).some(isWomensWord);
+export const mentionsMen = (heading) => splitWords(heading).some(isMensWord);
+
+export const removeRatings = (heading) =>
+  heading.replace(LABELLED_RATING, '').replace(UNLABELLED_RATING, '');
 
 const findUnit = (word) => UNITS.find((unit) => UNIT_WORDS[unit].test(word));
 
@@ -46,8 +59,6 @@ const isTeeName = (words) =>
 const joinTeeWords = (words, heading) => words.join(heading.match(/[/_]/)?.[0] ?? ' ');
 
 function recogniseScoringHeading(words, heading) {
-  const isWomensWord = (word) => WOMENS_WORD.test(word) || word === 'w' || word === 'l';
-  const isMensWord = (word) => MENS_WORD.test(word) || word === 'm';
   const teeWords = words.filter((word) => TEE_WORDS.has(word) || TEE_QUALIFIER.test(word));
   const subject = words
     .filter((word) => !isWomensWord(word) && !isMensWord(word) && !teeWords.includes(word))
@@ -60,15 +71,16 @@ function recogniseScoringHeading(words, heading) {
 
 function recogniseLengthHeading(words, heading) {
   const nameWords = words.filter((word) => !findUnit(word) && !LENGTH_WORD.test(word));
-  const teeWords = nameWords.filter((word) => !WOMENS_WORD.test(word) && !MENS_WORD.test(word));
+  const teeWords = nameWords.filter((word) => !isWomensWord(word) && !isMensWord(word));
   if (isTeeName(teeWords)) return { field: 'length', tee: joinTeeWords(teeWords, heading) };
-  if (teeWords.length > 0) return undefined;
+  // An initial alone names no tee: "W/L" heads a column for holes won and lost.
+  if (!nameWords.every((word) => WOMENS_WORD.test(word) || MENS_WORD.test(word))) return undefined;
   return { field: 'length', tee: nameWords[0] ?? DEFAULT_TEE_NAME };
 }
 
 /** Returns the role of a usual heading, or undefined for any other. */
 export function recogniseHeading(text) {
-  const heading = text.replace(RATING_AND_SLOPE, '');
+  const heading = removeRatings(text);
   if (heading === '#') return { field: 'number' };
   const words = splitWords(heading).filter((word) => word !== 'tee' && word !== 'tees');
   if (words.length === 0) return undefined;
@@ -82,7 +94,7 @@ export function parseRole(text, heading) {
   const [name, ...teeParts] = text.split(':');
   const role = ROLES_BY_NAME.get(name.trim().toLowerCase());
   if (!role) {
-    const names = [...ROLES_BY_NAME.keys()].join(', ');
+    const names = ROLE_NAMES.join(', ');
     throw new ImportError(`${quoteText(text)} is not a part of a scorecard. Use one of: ${names}.`);
   }
   const tee = toTeeName(teeParts.join(':'));

@@ -90,11 +90,11 @@ export function readLayout(sheetRows, mapping) {
     };
   });
 
-  // The corner of a card is often empty or holds the course's name.
-  if (!columns.some(({ role }) => role?.field === 'number')) {
-    for (const column of columns.filter(({ role }) => !role).filter(countsHoles)) {
-      column.role = { field: 'number' };
-    }
+  // The corner of a card may be empty, or hold the course's name or "Back" for the second nine.
+  const hasHoleHeading = columns.some(({ role }) => role?.field === 'number');
+  const isCandidate = ({ role }) => (role ? role.field === 'length' : !hasHoleHeading);
+  for (const column of columns.filter(isCandidate).filter(countsHoles)) {
+    column.role = { field: 'number' };
   }
   return { columns, titles: rows.slice(0, header.index).flatMap(({ cells }) => cells) };
 }

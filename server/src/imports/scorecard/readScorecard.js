@@ -5,8 +5,13 @@ import { reportUnmatchedColumns } from '../sheet/columns.js';
 import { readSheet } from '../sheet/readSheet.js';
 import { createHeadingTest, readLayout } from './layout.js';
 import { readSeries } from './series.js';
-import { chooseUnit, chooseWomensTees, listTees, reportUnclearTees } from './tees.js';
-import { isMainRole, parseValues, splitPairs } from './values.js';
+import { chooseWomensTees, listTees, reportUnclearTees } from './tees.js';
+import { chooseUnit } from './units.js';
+import { isLengthText, isMainRole, parseValues, splitPairs } from './values.js';
+
+const TEE_SUGGESTION = { role: 'tee', description: 'lengths from a tee' };
+
+const suggestRole = ({ samples }) => (samples.every(isLengthText) ? TEE_SUGGESTION : undefined);
 
 /** Returns the `main` values of a par or stroke index `field`, and `byTee` those that differ. */
 function assignScoringValues(field, { seriesList, tees, womensTees }) {
@@ -66,7 +71,7 @@ export async function readScorecard(bytes, options = {}) {
     report,
   );
   const { columns, titles } = readLayout(rows, mapping);
-  reportUnmatchedColumns({ columns, mapping, exampleRole: 'tee' }, report);
+  reportUnmatchedColumns({ columns, mapping, suggestRole }, report);
 
   const { holeNumbers, seriesList: textSeries } = readSeries(columns, report);
   const seriesList = splitPairs(textSeries, report).map((series) => ({
@@ -80,7 +85,7 @@ export async function readScorecard(bytes, options = {}) {
   const unit = chooseUnit({ columns, titles, unit: options.unit }, report);
   const hasWomensValues = seriesList.some(({ role }) => role.isWomens);
   const womensTees = hasWomensValues
-    ? chooseWomensTees({ tees, womensTees: options.womensTees }, report)
+    ? chooseWomensTees({ tees, columns, womensTees: options.womensTees }, report)
     : [];
 
   return {

@@ -88,6 +88,15 @@ function reportGaps(holeNumbers, strayRows, report) {
   }
 }
 
+/** A "Total" that is a block's only total covers that block's holes, which may be one nine. */
+function narrowTotalRows(totalRows, holeRows) {
+  if (totalRows.length !== 1) return totalRows;
+  const [total] = totalRows;
+  const numbers = holeRows.map(({ number }) => number);
+  const first = Math.max(total.first, Math.min(...numbers));
+  return [{ ...total, first, last: Math.min(total.last, Math.max(...numbers)) }];
+}
+
 function readColumn(column, { holeRows, totalRows }) {
   const readCell = (index) => {
     const { rowAddress, text } = column.cells[index];
@@ -98,7 +107,10 @@ function readColumn(column, { holeRows, totalRows }) {
   return {
     column,
     cells: holeRows.map(({ number, index }) => ({ number, ...readCell(index) })),
-    totals: totalRows.map(({ index, ...total }) => ({ ...total, ...readCell(index) })),
+    totals: narrowTotalRows(totalRows, holeRows).map(({ index, ...total }) => ({
+      ...total,
+      ...readCell(index),
+    })),
   };
 }
 

@@ -1,11 +1,9 @@
-import { listUnique, sumValues } from '../collections.js';
+import { sumValues } from '../collections.js';
 import { formatList, quoteText } from '../report.js';
-import { describeRole, listUnits, toTeeName } from './headings.js';
+import { describeRole, mentionsMen, mentionsWomen, toTeeName } from './headings.js';
 import { isScoringRole } from './values.js';
 
 const UNNAMED_WOMENS_TEE = 'women';
-
-const listNamedUnits = (texts) => listUnique(texts.flatMap(listUnits));
 
 /** Returns the names of the tees that have lengths, longest first. */
 export function listTees(seriesList) {
@@ -16,51 +14,40 @@ export function listTees(seriesList) {
     .map(({ role }) => role.tee);
 }
 
-/** The editor's `unit` wins, then one named in the length columns, then one named elsewhere. */
-export function chooseUnit({ columns, titles, unit }, report) {
-  const listTexts = ({ heading, cells }) => [heading, ...cells.map(({ text }) => text)];
-  const lengthColumns = columns.filter(({ role }) => role?.field === 'length');
-  if (lengthColumns.length === 0) return unit ?? 'yards';
-
-  const columnUnits = listNamedUnits(lengthColumns.flatMap(listTexts));
-  if (columnUnits.length > 1) {
-    report.addError(
-      'Some lengths are in yards and some in metres. Leave one set out.',
-      '--map HEADING=ignore',
-    );
-  }
-  if (unit || columnUnits.length > 0) return unit ?? columnUnits[0];
-
-  // Outside a length column, a lone "M" is more likely to mean men than metres.
-  const noteColumns = columns.filter(
-    ({ role, samples }) => role?.field === 'number' || !samples[1],
+/** The tees that the card heads as women's, else the shortest. Always adds a warning. */
+function inferWomensTees({ tees, columns }, report) {
+  const isWomensColumn = ({ role, heading }) =>
+    role?.field === 'length' && mentionsWomen(heading) && !mentionsMen(heading);
+  const labelledTees = tees.filter((tee) =>
+    columns.some((column) => isWomensColumn(column) && column.role.tee === tee),
   );
-  const notes = [...titles, ...noteColumns.flatMap(listTexts)];
-  const noteUnits = listNamedUnits(notes.map((text) => text.replace(/\bm\b/gi, '')));
-  if (noteUnits.length === 1 && noteUnits[0] === 'metres') {
-    report.addWarning('The sheet mentions metres, so lengths were read as metres.', '--unit yards');
-    return 'metres';
+  // On the only tee, the women's values would replace the main ones for every player.
+  if (labelledTees.length === 0 && tees.length < 2) {
+    report.addWarning(
+      "The women's pars or stroke indexes have no tee of their own, so they will not be published.",
+      '--womens-tees NAME',
+    );
+    return [UNNAMED_WOMENS_TEE];
   }
-  if (noteUnits.length !== 1) {
-    report.addWarning('Lengths were read as yards. Say so if they are metres.', '--unit metres');
-  }
-  return 'yards';
+  const teeText =
+    labelledTees.length > 0
+      ? `the ${formatList(labelledTees)} tees`
+      : `the shortest tee, ${tees.at(-1)}`;
+  report.addWarning(
+    `The women's pars or stroke indexes go to ${teeText}. Say so if they apply to others.`,
+    '--womens-tees NAME,NAME',
+  );
+  return labelledTees.length > 0 ? labelledTees : tees.slice(-1);
 }
 
-/** Returns the tees that take the women's pars and stroke indexes: by default, the shortest. */
-export function chooseWomensTees({ tees, womensTees }, report) {
-  if (tees.length === 0 && !womensTees) return [UNNAMED_WOMENS_TEE];
-  const chosen = womensTees?.map(toTeeName) ?? tees.slice(-1);
+/** Returns the tees that take the women's pars and stroke indexes. `womensTees` is the editor's choice. */
+export function chooseWomensTees({ tees, columns, womensTees }, report) {
+  if (!womensTees) return inferWomensTees({ tees, columns }, report);
+  const chosen = womensTees.map(toTeeName);
   if (chosen.length === 0) {
     report.addWarning(
       "The women's pars or stroke indexes are left out, because no tee was chosen for them.",
       '--womens-tees NAME',
-    );
-  } else if (!womensTees) {
-    report.addWarning(
-      `The women's pars or stroke indexes go to the shortest tee, ${chosen[0]}. ` +
-        'Say so if they apply to others.',
-      '--womens-tees NAME,NAME',
     );
   }
   const unknownTees = chosen.filter((tee) => tees.length > 0 && !tees.includes(tee));

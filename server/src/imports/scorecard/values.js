@@ -14,6 +14,9 @@ const PAIR = /^(\d+) ?\/ ?(\d+)$/;
 export const isScoringRole = ({ field }) => field === 'par' || field === 'strokeIndex';
 export const isMainRole = (role) => isScoringRole(role) && !role.tee && !role.isWomens;
 
+export const isLengthText = (text) =>
+  parseLength(text) >= RANGES.length.min && parseLength(text) <= RANGES.length.max;
+
 /** Cards print "4/5" where the men's and women's values differ: this makes them two series. */
 export function splitPairs(seriesList, report) {
   return seriesList.flatMap((series) => {

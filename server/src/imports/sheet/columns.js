@@ -39,18 +39,24 @@ export const findColumnRole = (mapping, { address, heading }) =>
 export const describeColumn = ({ address, heading }) =>
   heading ? `${address} (${quoteText(heading)})` : address;
 
-/** Reports entries of `mapping` that match no column, and columns with values but no role. */
-export function reportUnmatchedColumns({ columns, mapping, exampleRole }, report) {
+/**
+ * Reports entries of `mapping` that match no column, and columns with values but no role.
+ * `suggestRole(column)` may return a `{ role, description }` for the message to propose.
+ */
+export function reportUnmatchedColumns({ columns, mapping, suggestRole }, report) {
   for (const entry of mapping) {
     if (!columns.some((column) => findColumnRole([entry], column))) {
       report.addError(`The sheet has no heading ${quoteText(entry[0])}.`);
     }
   }
   for (const column of columns.filter(({ role, samples }) => !role && samples.length > 0)) {
+    const suggestion = suggestRole?.(column);
+    const remedy = suggestion
+      ? `If it holds ${suggestion.description}, say so to include it.`
+      : 'Say what it holds to include it.';
     report.addWarning(
-      `${capitalise(describeColumn(column))} was not recognised and is left out. ` +
-        'Say what it holds to include it.',
-      `--map "${column.heading || column.address}=${exampleRole}"`,
+      `${capitalise(describeColumn(column))} was not recognised and is left out. ${remedy}`,
+      `--map "${column.heading || column.address}=${suggestion?.role ?? 'ROLE'}"`,
     );
   }
 }

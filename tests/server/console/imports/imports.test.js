@@ -3,7 +3,7 @@ import { after, beforeEach, describe, test } from 'node:test';
 import { LIMITS } from '../../../../common/limits.js';
 import { buildClubContent } from '../../../fixtures/clubContent.js';
 import { publishContent } from '../../../support/publishContent.js';
-import { getPageText, signInStaff } from '../../../support/signInStaff.js';
+import { getInputValue, getPageText, signInStaff } from '../../../support/signInStaff.js';
 import { startTestService } from '../../../support/testService.js';
 import {
   buildCourseFeatures,
@@ -75,6 +75,18 @@ describe('a preview', () => {
     await (await previewRows(replaceCell(ROWS, 1, 3, 333))).publish().expect(303);
     await preview.publish().expect(409);
     assert.equal((await fetchHoles())[0].lengthsByTee.white, 333);
+  });
+
+  test("infers the women's tees again, with the warning, until the editor changes them", async () => {
+    const rows = buildCardRows({ 'Ladies Par': () => 5, Heather: () => 100 });
+    const firstPreview = await previewRows(rows);
+    const { text } = await previewRows(rows, {
+      hasWomensTees: 'yes',
+      womensTees: 'red',
+      inferredWomensTees: getInputValue({ text: firstPreview.html }, 'inferredWomensTees'),
+      'role:column%20G': 'tee:',
+    });
+    assert.match(text, /go to the shortest tee, heather/);
   });
 
   test('is published only once', async () => {
