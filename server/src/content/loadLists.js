@@ -21,6 +21,7 @@ import { createPromotionSchema } from '../promotions/promotions.schema.js';
 import { reorderRows } from './content.queries.js';
 import { describeRecord } from './loadErrors.js';
 import { buildNaturalKey, matchRecords } from './matchRecords.js';
+import { omitDefaultCutoffs } from './omitDefaultCutoffs.js';
 import { parseRecord, storeMediaFields } from './parseRecord.js';
 
 const RESTAURANT_MESSAGE = 'Give the id or name of a restaurant that is published or in this file';
@@ -74,7 +75,7 @@ export async function loadEvents(context, events) {
   await loadList(context, {
     listName: 'events',
     inputs,
-    storedRecords: await lockEvents(context.tx, storedIds),
+    storedRecords: (await lockEvents(context.tx, storedIds)).map(omitDefaultCutoffs),
     getNaturalKey: createTitleAndStartKey(context.timeZone),
     schema: createEventSchema(context.timeZone),
     save: (tx, event) => saveEvent(tx, event, { now: context.now }),

@@ -88,6 +88,14 @@ test('a time without an offset is read in the zone that the same file sets', asy
   }
 });
 
+test("an event's default cutoffs follow a new start", async () => {
+  await publishRecords({ events: [{ ...MINIMAL_CONTENT.events[0], id: 'quiz' }] });
+  await publishRecords({ events: [{ id: 'quiz', startsAt: '2027-11-30T19:00' }] });
+  const [{ bookingCutoff, cancelCutoff }] = await fetchBody('/events');
+  const expected = '2027-11-30T19:00:00+00:00';
+  assert.deepEqual([bookingCutoff, cancelCutoff], [expected, expected]);
+});
+
 test("a menu takes the file's order, with each section together", async () => {
   await publishMenu([buildItem('Mains', 'Pie'), buildItem('Starters', 'Soup')]);
   await publishMenu([

@@ -1,3 +1,4 @@
+import { omitDefaultCutoffs } from '../../content/omitDefaultCutoffs.js';
 import { findEvent } from '../../events/events.queries.js';
 import { createEventSchema } from '../../events/events.schema.js';
 import { saveEvent } from '../../events/events.service.js';
@@ -71,8 +72,11 @@ export function assertNotInPast({ endsAt }, now) {
 }
 
 export const eventEditor = {
-  load: (db, { request }) =>
-    request.params.eventId ? findEvent(db, request.params.eventId) : NEW_EVENT,
+  async load(db, { request }) {
+    if (!request.params.eventId) return NEW_EVENT;
+    const event = await findEvent(db, request.params.eventId);
+    return event && omitDefaultCutoffs(event);
+  },
 
   describeForm: (event, { timeZone }) => ({
     title: event.id ? 'Edit event' : 'New event',

@@ -84,6 +84,13 @@ describe('a new event', () => {
 });
 
 describe('editing', () => {
+  test('the date moves the cutoffs that were left empty', async () => {
+    const event = await fetchSavedEvent(await submitEditor('/console/events/new', NEW_EVENT_FORM));
+    const times = { startsAt: '2027-07-24T19:00', endsAt: '2027-07-24T22:00' };
+    const moved = await fetchSavedEvent(await submitEditor(getPath(event, 'edit'), times));
+    assert.deepEqual([moved.bookingCutoff, moved.cancelCutoff], [moved.startsAt, moved.startsAt]);
+  });
+
   test('capacity upwards moves the waiting list', async () => {
     const { event, waitingGuest } = await setUpFullEvent();
     await submitEditor(getPath(event, 'edit'), { capacity: '4' });
