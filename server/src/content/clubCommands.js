@@ -8,6 +8,7 @@ import { decodeText } from '../imports/text.js';
 import { readSettings } from '../settings.js';
 import { dumpContent } from './dumpContent.js';
 import { loadContent } from './loadContent.js';
+import { describeMissingMedia, describeUnknownFields } from './loadWarnings.js';
 
 /** Migrates first, so that a command works before the service has ever started. */
 async function runWithDatabase(work) {
@@ -22,6 +23,10 @@ async function runWithDatabase(work) {
   } finally {
     await db.close();
   }
+}
+
+function printWarnings(messages) {
+  for (const message of messages) console.warn(`Warning: ${message}`);
 }
 
 async function readJsonFile(filePath) {
@@ -42,7 +47,11 @@ export async function runAddStaffCommand(address) {
 
 export async function runLoadCommand(filePath) {
   const content = await readJsonFile(filePath);
-  await runWithDatabase((context) => loadContent(context, content, dirname(filePath)));
+  await runWithDatabase(async (context) => {
+    await loadContent(context, content, dirname(filePath));
+    printWarnings(await describeMissingMedia(context));
+  });
+  printWarnings(describeUnknownFields(content));
   const parts = Object.entries(content).map(([name, value]) =>
     Array.isArray(value) ? `${name} (${value.length})` : name,
   );
@@ -50,9 +59,9 @@ export async function runLoadCommand(filePath) {
 }
 
 export async function runDumpCommand(outputDirectory) {
-  const { filePath, missingUrls } = await runWithDatabase((context) =>
-    dumpContent(context, outputDirectory),
-  );
-  for (const url of missingUrls) console.warn(`Warning: MEDIA_DIR has no file for ${url}.`);
-  console.log(`Wrote ${filePath}`);
+  await runWithDatabase(async (context) => {
+    const filePath = await dumpContent(context, outputDirectory);
+    printWarnings(await describeMissingMedia(context));
+    console.log(`Wrote ${filePath}`);
+  });
 }

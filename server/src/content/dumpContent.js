@@ -34,31 +34,27 @@ export function readAllContent(db, now) {
 }
 
 /** Copies the stored media of `record` to `outputDirectory` and points its fields at the copies. */
-async function exportMedia(record, { mediaDirectory, outputDirectory, missingUrls }) {
+async function exportMedia(record, { mediaDirectory, outputDirectory }) {
   for (const field of Object.keys(STORE_BY_MEDIA_FIELD)) {
     const url = record[field];
     if (!url?.startsWith(MEDIA_URL_PREFIX)) continue;
     const sourcePath = join(mediaDirectory, basename(url));
-    if (existsSync(sourcePath)) {
-      record[field] = `media/${basename(url)}`;
-      await writeAtomically(join(outputDirectory, record[field]), (path) =>
-        copyFile(sourcePath, path),
-      );
-    } else {
-      missingUrls.push(url);
-    }
+    if (!existsSync(sourcePath)) continue;
+    record[field] = `media/${basename(url)}`;
+    await writeAtomically(join(outputDirectory, record[field]), (path) =>
+      copyFile(sourcePath, path),
+    );
   }
 }
 
-/** Writes a load file and its media. `missingUrls` lists media that `mediaDirectory` lacks. */
+/** Writes a load file and its media. Resolves to the file's path. */
 export async function dumpContent({ db, mediaDirectory, now }, outputDirectory) {
   const content = await readAllContent(db, now);
-  const missingUrls = [];
   for (const record of Object.values(content).flat()) {
-    await exportMedia(record, { mediaDirectory, outputDirectory, missingUrls });
+    await exportMedia(record, { mediaDirectory, outputDirectory });
   }
   const filePath = join(outputDirectory, DUMP_FILE_NAME);
   const json = `${JSON.stringify(content, null, 2)}\n`;
   await writeAtomically(filePath, (path) => writeFile(path, json));
-  return { filePath, missingUrls };
+  return filePath;
 }

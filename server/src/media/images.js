@@ -63,6 +63,8 @@ export async function storeImage(mediaDirectory, sourcePath) {
   return MEDIA_URL_PREFIX + fileName;
 }
 
+export const getRenditionPath = (fileName, width) => join('renditions', `${width}-${fileName}`);
+
 /**
  * Returns `getRendition(fileName, width)`, which resolves to the path, within `mediaDirectory`, of
  * that stored picture at that width. It renders on first use, and concurrent calls share the work.
@@ -79,7 +81,7 @@ export function createRenditionCache(mediaDirectory) {
     );
 
   return async function getRendition(fileName, width) {
-    const relativePath = join('renditions', `${width}-${fileName}`);
+    const relativePath = getRenditionPath(fileName, width);
     const path = join(mediaDirectory, relativePath);
     if (!pendingByPath.has(path) && !existsSync(path)) {
       const pending = renderImage(fileName, width, path).finally(() => pendingByPath.delete(path));

@@ -73,6 +73,20 @@ test('load prints the invalid record and exits with 1', async () => {
   await assert.rejects(runClub(['load', 'invalid.json']), { code: 1, stderr });
 });
 
+test('load warns of a field that it ignores', async () => {
+  const tips = [{ title: 'Wind', body: 'Keep it low.', hole: 3 }];
+  await writeFile(join(directory, 'misspelt.json'), JSON.stringify({ ...content, tips }));
+  const { stderr } = await runClub(['load', 'misspelt.json']);
+  assert.equal(stderr, 'Warning: tips: ignored the unknown field "hole".\n');
+});
+
+test('load warns of a media URL that has no file', async () => {
+  const club = { name: 'Links', imageUrl: '/media/clubhouse.jpg' };
+  await writeFile(join(directory, 'missing-media.json'), JSON.stringify({ club }));
+  const { stderr } = await runClub(['load', 'missing-media.json']);
+  assert.equal(stderr, 'Warning: MEDIA_DIR has no file for /media/clubhouse.jpg.\n');
+});
+
 test('load names a file that is not JSON', async () => {
   await writeFile(join(directory, 'truncated.json'), '{ "tips": ');
   await assert.rejects(runClub(['load', 'truncated.json']), {
