@@ -110,3 +110,4 @@ CREATE TABLE outbox (
 );
 
 CREATE INDEX outbox_due ON outbox (priority, next_attempt_at);
+CREATE INDEX outbox_by_recipient ON outbox (recipient);

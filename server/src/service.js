@@ -12,6 +12,7 @@ import { createMailer } from './mail/mailer.js';
 import { startMailWorker } from './mail/mailWorker.js';
 import { SettingsError } from './settings.js';
 
+const STATEMENT_TIMEOUT_MS = 10_000;
 const WAITING_LIST_SWEEP_INTERVAL_MS = 10_000;
 const SIGN_IN_CLEANUP_INTERVAL_MS = 3_600_000;
 
@@ -58,7 +59,7 @@ function startBackgroundLoops(dependencies) {
 export async function startService({ settings, logger, clock = systemClock }) {
   const { databaseUrl } = settings;
   await migrateDatabase(databaseUrl);
-  const db = createDatabase({ databaseUrl, logger });
+  const db = createDatabase({ databaseUrl, logger, statementTimeoutMs: STATEMENT_TIMEOUT_MS });
   const changeListener = new ChangeListener({ databaseUrl, logger });
   const mailer = createMailer(settings);
   const dependencies = { db, changeListener, mailer, clock, settings, logger };

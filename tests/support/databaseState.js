@@ -16,7 +16,7 @@ export const countConfirmedBookings = (service, event) =>
 export const waitForEmptyOutbox = (service) =>
   waitUntil(async () => (await countRows(service, 'outbox')) === 0, { timeoutMs: 90_000 });
 
-function waitForBlockedConnections(client, connectionCount) {
+export function waitForBlockedConnections(client, connectionCount) {
   const source = `pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
   return waitUntil(async () => {
     // Inside a transaction, pg_stat_activity is cached until it is cleared.

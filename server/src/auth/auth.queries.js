@@ -60,4 +60,6 @@ export async function deleteExpiredSignInData(db, now) {
   await db.query('DELETE FROM sign_in_codes WHERE expires_at <= $1', [now]);
   await db.query('DELETE FROM guest_sessions WHERE expires_at <= $1', [now]);
   await db.query('DELETE FROM rate_limits WHERE to_timestamp(expire / 1000.0) < now()');
+  // A code that the SMTP server rejected, usually for a mistyped address, is never claimed again.
+  await db.query('DELETE FROM outbox WHERE expires_at <= now()');
 }

@@ -86,7 +86,7 @@ export async function insertBooking(transaction, booking) {
       booking.createdAt,
     ],
   );
-  return rows[0].id;
+  return rows[0]?.id;
 }
 
 export async function updateBooking(transaction, bookingId, { partySize, note }) {

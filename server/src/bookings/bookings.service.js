@@ -44,13 +44,19 @@ export async function listBookings(db, guestId, now) {
   return listBookingsWithEvents(db, guestId);
 }
 
-async function lockOwnBooking(transaction, { guestId, bookingId }, now) {
-  const unlockedBooking = await findBooking(transaction, bookingId);
-  if (unlockedBooking?.guestId !== guestId) {
+async function getOwnBooking(transaction, { guestId, bookingId }) {
+  const booking = await findBooking(transaction, bookingId);
+  if (booking?.guestId !== guestId) {
     throw new Problem('not_found', `No booking has the id ${bookingId}`);
   }
-  const event = await lockEventForBooking(transaction, unlockedBooking.eventId, now);
-  return { event, booking: await findBooking(transaction, bookingId) };
+  return booking;
+}
+
+/** The first read finds the event to lock; only the second, under that lock, is current. */
+async function lockOwnBooking(transaction, target, now) {
+  const { eventId } = await getOwnBooking(transaction, target);
+  const event = await lockEventForBooking(transaction, eventId, now);
+  return { event, booking: await getOwnBooking(transaction, target) };
 }
 
 /** Cancels `booking` if it is live, ignoring cutoffs. It must have been read under its event's lock. */

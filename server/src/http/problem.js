@@ -33,7 +33,8 @@ export function createProblemHandler({ logger }) {
   return function sendProblem(error, request, response, next) {
     if (response.headersSent) return next(error);
     const { code, status, message, extensions } = toProblem(error);
-    if (code === 'internal_error') logger.error({ err: error }, 'request failed');
+    // Only the stack: the `detail` of a PostgreSQL error quotes the row's values.
+    if (code === 'internal_error') logger.error({ stack: error.stack }, 'request failed');
     if (extensions.retryAfterSeconds) response.set('Retry-After', extensions.retryAfterSeconds);
     if (status === 401) response.set('WWW-Authenticate', 'Bearer');
     response

@@ -6,11 +6,29 @@ const IS_OBSOLETE = `
       AND events.id = outbox.event_id AND NOT events.is_cancelled
   ))`;
 
+// A guest's mails about one event leave in order, so a confirmation never follows its cancellation.
+const HAS_UNSENT_PREDECESSOR = `
+  EXISTS (
+    SELECT FROM outbox earlier
+    WHERE earlier.recipient = outbox.recipient AND earlier.event_id = outbox.event_id
+      AND earlier.priority = outbox.priority AND earlier.id < outbox.id
+      AND earlier.next_attempt_at IS NOT NULL
+  )`;
+
+// These describe a live booking, so they are wrong once its status or party size has changed.
+const LIVE_BOOKING_MAIL_KINDS = [
+  'booking_confirmed',
+  'booking_changed',
+  'waiting_list_joined',
+  'waiting_list_promoted',
+  'event_moved',
+];
+
 /** Leases up to `limit` due mails. If the worker dies, they are due again when the lease ends. */
 export async function claimDueMail(db, { limit, leaseSeconds }) {
   const { rows } = await db.query(
     `WITH due AS MATERIALIZED (
-       SELECT id FROM outbox WHERE next_attempt_at <= now()
+       SELECT id FROM outbox WHERE next_attempt_at <= now() AND NOT ${HAS_UNSENT_PREDECESSOR}
        ORDER BY priority, next_attempt_at LIMIT $1
        FOR UPDATE SKIP LOCKED
      )
@@ -58,7 +76,14 @@ export async function listFailingMail(db, limit) {
   return rows;
 }
 
+/** Later mails overtake a rejected one, so it is discarded if its booking has changed since. */
 export async function retryRejectedMail(db) {
+  await db.query(
+    `DELETE FROM outbox USING bookings
+     WHERE next_attempt_at IS NULL AND kind = ANY($1) AND bookings.id = (payload->>'bookingId')::uuid
+       AND NOT payload @> jsonb_build_object('status', status, 'partySize', party_size)`,
+    [LIVE_BOOKING_MAIL_KINDS],
+  );
   await db.query('UPDATE outbox SET next_attempt_at = now() WHERE next_attempt_at IS NULL');
 }
 

@@ -44,7 +44,11 @@ export function startMailWorker({ db, mailer, settings, logger }) {
       await deleteMail(db, mail.id);
       return true;
     } catch (error) {
-      logger.warn({ mailId: mail.id, kind: mail.kind }, `mail delivery failed: ${error.message}`);
+      // The text of an SMTP reply often quotes the recipient, so the log gets only its code.
+      const cause = error.responseCode
+        ? `${error.responseCode} to ${error.command}`
+        : error.message;
+      logger.warn({ mailId: mail.id, kind: mail.kind }, `mail delivery failed: ${cause}`);
       const retrySeconds = getRetrySeconds(error, mail.attemptCount);
       await recordMailFailure(db, mail.id, { message: error.message, retrySeconds });
       return false;

@@ -4,6 +4,7 @@ import { assertProblem } from '../../support/assertProblem.js';
 import {
   countConfirmedBookings,
   sendTogether,
+  waitForBlockedConnections,
   waitForEmptyOutbox,
 } from '../../support/databaseState.js';
 import { fetchListedEvent, publishEvent } from '../../support/publishEvent.js';
@@ -82,6 +83,27 @@ test('a key cannot be reused with another body, route or event', async () => {
   for (const request of requests) {
     assertProblem(await request.set(KEY_HEADER), 422, 'idempotency_key_reused');
   }
+});
+
+test('a key taken by a concurrent request for another event is refused', async () => {
+  const [event, fullEvent] = [
+    await publishEvent(service),
+    await publishEvent(service, { capacity: 1 }),
+  ];
+  const [bookedGuest, guest] = await createGuests(service, 2);
+  await bookedGuest.bookEvent(fullEvent).expect(201);
+  const { body: booking } = await guest.bookEvent(event).expect(201);
+
+  // The key is uncommitted when the request looks it up, and committed when it inserts.
+  let responsePromise;
+  await service.db.runTransaction(async (transaction) => {
+    await transaction.query(`UPDATE bookings SET idempotency_key = 'attempt-1' WHERE id = $1`, [
+      booking.id,
+    ]);
+    responsePromise = Promise.resolve(guest.joinWaitingList(fullEvent).set(KEY_HEADER));
+    await waitForBlockedConnections(transaction, 1);
+  });
+  assertProblem(await responsePromise, 422, 'idempotency_key_reused');
 });
 
 test('two guests can use the same key', async () => {

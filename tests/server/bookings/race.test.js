@@ -10,7 +10,7 @@ import { fetchListedEvent, publishEvent } from '../../support/publishEvent.js';
 import { createTestCluster } from '../../support/serverProcess.js';
 import { createGuest } from '../../support/signInGuest.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { createSessions, runRush } from './support/rush.js';
+import { createSessions, retryUndecided, runRush } from './support/rush.js';
 
 const UNGUARDED_SERVER_PATH = 'tests/server/bookings/support/unguardedServer.js';
 
@@ -35,10 +35,12 @@ function countOutcomes(results) {
 
 async function raceForHundredPlaces(servers) {
   const event = await publishEvent(cluster, { capacity: 100 });
-  const results = await runContended(cluster, event, {
+  const firstResults = await runContended(cluster, event, {
     sendRequests: () => runRush({ servers, event, sessions, concurrency: 240 }),
     blockedCount: servers.length * POOL_SIZE,
   });
+  // On a slow machine, a request can time out in the pool's queue and get a 503.
+  const results = await retryUndecided({ servers, event }, firstResults);
   return { results, soldCount: await countConfirmedBookings(cluster, event) };
 }
 

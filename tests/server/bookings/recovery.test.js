@@ -11,7 +11,7 @@ import { publishEvent } from '../../support/publishEvent.js';
 import { createTestCluster } from '../../support/serverProcess.js';
 import { createGuest } from '../../support/signInGuest.js';
 import { waitUntil } from '../../support/waitUntil.js';
-import { createSessions, runRush } from './support/rush.js';
+import { createSessions, retryUndecided, runRush } from './support/rush.js';
 
 const CAPACITY = 100;
 const GUEST_COUNT = 150;
@@ -38,12 +38,6 @@ const runRushWithFault = (rush, server, injectFault) =>
     onProgress: (responseCount) => responseCount === FAULT_AFTER_RESPONSES && injectFault(),
   });
 
-/** Repeats, with the same key, each request that got no decision, as the app does. */
-function retryUndecided(rush, server, results) {
-  const undecided = results.filter(({ status }) => status === null || status === 503);
-  return runRush({ ...rush, servers: [server], sessions: undecided.map(({ session }) => session) });
-}
-
 async function assertNothingLost(server, event, results) {
   const confirmations = results.filter(({ status }) => status === 201);
   const bookingIds = confirmations.map(({ body }) => body.id);
@@ -66,8 +60,8 @@ test('a server killed mid-rush loses no confirmed booking or its mail', async (t
   assert.ok(results.some(({ status }) => status === null));
 
   const replacement = await cluster.startServer(t);
-  const retries = await retryUndecided(rush, replacement, results);
-  await assertNothingLost(replacement, rush.event, [...results, ...retries]);
+  const finalResults = await retryUndecided({ ...rush, servers: [replacement] }, results);
+  await assertNothingLost(replacement, rush.event, finalResults);
 });
 
 test('database connections dropped mid-rush lose nothing, and the process recovers', async (t) => {
@@ -80,8 +74,8 @@ test('database connections dropped mid-rush lose nothing, and the process recove
   );
 
   await waitForHealthStatus(server, 200);
-  const retries = await retryUndecided(rush, server, results);
-  await assertNothingLost(server, rush.event, [...results, ...retries]);
+  const finalResults = await retryUndecided({ ...rush, servers: [server] }, results);
+  await assertNothingLost(server, rush.event, finalResults);
 });
 
 test('bookings made while the mail server is down are mailed when it returns', async (t) => {

@@ -3,13 +3,21 @@ import { once } from 'node:events';
 import { after, beforeEach, test } from 'node:test';
 import pino from 'pino';
 import { SMTPServer } from 'smtp-server';
-import { encryptText } from '../../../server/src/auth/secrets.js';
-import { claimDueMail, listFailingMail } from '../../../server/src/mail/delivery.queries.js';
+import { deleteExpiredSignInData } from '../../../server/src/auth/auth.queries.js';
+import { encryptText, hashToken } from '../../../server/src/auth/secrets.js';
+import { startSession } from '../../../server/src/auth/sessions.service.js';
+import { cancelBooking } from '../../../server/src/bookings/bookings.service.js';
+import { createBooking } from '../../../server/src/bookings/newBooking.service.js';
+import {
+  claimDueMail,
+  listFailingMail,
+  retryRejectedMail,
+} from '../../../server/src/mail/delivery.queries.js';
 import { createMailer } from '../../../server/src/mail/mailer.js';
 import { startMailWorker } from '../../../server/src/mail/mailWorker.js';
 import { queueAnnouncement, queueSignInCode } from '../../../server/src/mail/outbox.queries.js';
 import { readSettings } from '../../../server/src/settings.js';
-import { waitForEmptyOutbox } from '../../support/databaseState.js';
+import { countRows, waitForEmptyOutbox } from '../../support/databaseState.js';
 import { publishEvent } from '../../support/publishEvent.js';
 import { createTestCluster } from '../../support/serverProcess.js';
 import { waitUntil } from '../../support/waitUntil.js';
@@ -18,7 +26,7 @@ const cluster = await createTestCluster();
 const { db } = cluster;
 const settings = readSettings(cluster.environment);
 after(cluster.stop);
-beforeEach(() => db.query('DELETE FROM outbox; DELETE FROM guests'));
+beforeEach(() => db.query('DELETE FROM outbox; DELETE FROM bookings; DELETE FROM guests'));
 
 function queueCode(recipient, code = '123456') {
   const encryptedCode = encryptText(settings.secretKey, code);
@@ -33,18 +41,40 @@ async function queueAnnouncementFor(recipient) {
   return event;
 }
 
+/** Returns the booking. */
+async function queueConfirmation() {
+  const event = await publishEvent(cluster);
+  const tokenHash = hashToken(await startSession(cluster, 'booked@example.com'));
+  const request = { eventId: event.id, partySize: 1, note: '' };
+  return (await createBooking(db, tokenHash, request, new Date())).booking;
+}
+
+async function queueConfirmationAndCancellation() {
+  const { guestId, id } = await queueConfirmation();
+  await cancelBooking(db, { guestId, bookingId: id }, new Date());
+}
+
+async function claimKinds() {
+  const mails = await claimDueMail(db, { limit: 10, leaseSeconds: 600 });
+  return mails.map(({ kind }) => kind);
+}
+
 async function claimRecipients({ limit = 10, leaseSeconds = 600 } = {}) {
   const mails = await claimDueMail(db, { limit, leaseSeconds });
   return mails.map(({ recipient }) => recipient);
 }
 
+/** Returns the array that collects the worker's log lines. */
 function startWorker(testContext, smtpUrl = settings.smtpUrl) {
+  const logLines = [];
+  const logger = pino({}, { write: (line) => logLines.push(line) });
   const mailer = createMailer({ smtpUrl });
-  const worker = startMailWorker({ db, mailer, settings, logger: pino({ level: 'error' }) });
+  const worker = startMailWorker({ db, mailer, settings, logger });
   testContext.after(async () => {
     await worker.stop();
     mailer.close();
   });
+  return logLines;
 }
 
 /** Returns the URL of an SMTP server that answers every recipient with `responseCode`. */
@@ -53,8 +83,8 @@ async function startRefusingServer(testContext, responseCode) {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 50,
-    onRcptTo: (address, session, callback) =>
-      callback(Object.assign(new Error('Mailbox unavailable'), { responseCode })),
+    onRcptTo: ({ address }, session, callback) =>
+      callback(Object.assign(new Error(`Mailbox unavailable: ${address}`), { responseCode })),
   });
   const server = smtpServer.listen(0, '127.0.0.1');
   await once(server, 'listening');
@@ -127,4 +157,45 @@ test('a 5xx reply suspends the mail and keeps it for staff', async (t) => {
   await queueCode('unknown@example.com');
   startWorker(t, await startRefusingServer(t, 550));
   assert.equal((await waitForFailingMail()).isRejected, true);
+});
+
+test('the log of a rejection holds the reply code but not the address', async (t) => {
+  await queueCode('private@example.com');
+  const logLines = startWorker(t, await startRefusingServer(t, 550));
+  await waitForFailingMail();
+  assert.match(logLines.join(), /550 to RCPT TO/);
+  assert.doesNotMatch(logLines.join(), /private@example/);
+});
+
+test('a rejected sign-in code is deleted once it has expired', async () => {
+  await queueCode('mistyped@example.com');
+  await db.query('UPDATE outbox SET next_attempt_at = NULL, expires_at = now()');
+  await deleteExpiredSignInData(db, new Date());
+  assert.equal(await countRows(cluster, 'outbox'), 0);
+});
+
+test("a booking's next mail is not claimed while its previous one is unsent", async () => {
+  await queueConfirmationAndCancellation();
+  assert.deepEqual(await claimKinds(), ['booking_confirmed']);
+  assert.deepEqual(await claimKinds(), []);
+});
+
+test("a rejected mail does not block its booking's next one", async () => {
+  await queueConfirmationAndCancellation();
+  await db.query(`UPDATE outbox SET next_attempt_at = NULL WHERE kind = 'booking_confirmed'`);
+  assert.deepEqual(await claimKinds(), ['booking_cancelled']);
+});
+
+test('a retry by staff discards the confirmation of a booking that is now cancelled', async () => {
+  await queueConfirmationAndCancellation();
+  await db.query('UPDATE outbox SET next_attempt_at = NULL');
+  await retryRejectedMail(db);
+  assert.deepEqual(await claimKinds(), ['booking_cancelled']);
+});
+
+test('a retry by staff resends the confirmation of a booking that is unchanged', async () => {
+  await queueConfirmation();
+  await db.query('UPDATE outbox SET next_attempt_at = NULL');
+  await retryRejectedMail(db);
+  assert.deepEqual(await claimKinds(), ['booking_confirmed']);
 });
