@@ -14,6 +14,19 @@ const compareByStart = (first, second) =>
 export const findLiveBooking = (bookings, eventId) =>
   bookings.find((booking) => booking.eventId === eventId && isLiveBooking(booking));
 
+/** The booking that `attempt` made, or else another live one for its event, which supersedes it. */
+export const findAttemptBooking = (bookings, { idempotencyKey, eventId }) =>
+  bookings.find((booking) => booking.idempotencyKey === idempotencyKey) ??
+  findLiveBooking(bookings, eventId);
+
+/** The toast for the live `booking` that resolves `attempt`. */
+export function describeFoundBooking({ event, status, partySize, idempotencyKey }, attempt) {
+  if (status === 'pending') return `You're on the waiting list for ${event.title}`;
+  return idempotencyKey === attempt.idempotencyKey
+    ? `Your booking for ${event.title} is confirmed`
+    : `You're already booked for ${event.title}, as a party of ${partySize}`;
+}
+
 /** Upcoming bookings, live ones first and then soonest first; past ones, latest first. */
 export function splitBookings(bookings, now) {
   const sorted = [...bookings].sort(compareByStart);

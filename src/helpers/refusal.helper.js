@@ -27,6 +27,7 @@ const FAILURES = {
   },
   not_found: { title: 'This is no longer available', message: 'The club has removed it.' },
   unauthenticated: { title: "You've been signed out", message: 'Sign in again to carry on.' },
+  session_ended: { title: "You've been signed out", message: 'Sign in again to see the result.' },
   code_invalid: {
     title: 'That code is wrong or has expired',
     message: 'Check it, or send a new one.',

@@ -1,3 +1,4 @@
+import { omitEqualFields } from '../helpers/record.helper.js';
 import { attemptsReducer } from './attempts.reducer.js';
 
 const SIGNED_OUT_GUEST = {
@@ -17,9 +18,6 @@ const SIGNED_OUT_GUEST = {
 };
 
 export const INITIAL_GUEST = { ...SIGNED_OUT_GUEST, isLoading: true };
-
-const omitEqualFields = (record, reference) =>
-  Object.fromEntries(Object.entries(record).filter(([field, value]) => value !== reference[field]));
 
 /** A draft is matched to an account by e-mail address, or by name when it has no address. */
 function isDraftOfAccount(draft, account) {

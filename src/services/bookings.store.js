@@ -45,13 +45,17 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
     queryClient.setQueryData(queryKey, await storeCopy(capabilities, cacheName, bookings));
   }
 
+  function refreshEventsAndBookings() {
+    queryClient.invalidateQueries({ queryKey: getFreshCopyKey('events') });
+    queryClient.invalidateQueries({ queryKey: getFreshCopyKey(getCacheName()) });
+  }
+
   /** Caches the booking that `sendRequest` returns. Whatever the outcome, both lists refresh. */
   async function writeBooking(sendRequest) {
     try {
       await cacheBooking(await callWithToken(sendRequest));
     } finally {
-      queryClient.invalidateQueries({ queryKey: getFreshCopyKey('events') });
-      queryClient.invalidateQueries({ queryKey: getFreshCopyKey(getCacheName()) });
+      refreshEventsAndBookings();
     }
   }
 
@@ -88,7 +92,7 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
 
   /**
    * Fetches the list, and counts a miss for each unconfirmed attempt that it does not contain.
-   * Resolves to the number of attempts looked up.
+   * Resolves to the attempts that this lookup has made `notReceived`.
    */
   async function lookUpAttempts() {
     const attempts = getGuest().attempts.filter(({ status }) => status === 'unconfirmed');
@@ -99,11 +103,14 @@ export function createBookingsStore(capabilities, queryClient, guestStore) {
       if (!isListed) await dispatch({ type: 'attemptLookupMissed', idempotencyKey });
     }
     queryClient.invalidateQueries({ queryKey: getFreshCopyKey('events') });
-    return attempts.length;
+    return getGuest().attempts.filter(
+      ({ eventId, status }) => status === 'notReceived' && findAttempt(attempts, eventId),
+    );
   }
 
   return {
     fetchBookings,
+    refreshEventsAndBookings,
     submitBooking,
     lookUpAttempts,
     removeAttempt,

@@ -54,7 +54,7 @@ export function createGuestStore({ clubService, storage, tokenStore }, onSession
       }
       throw error;
     });
-    if (!isCurrentSession()) throw new ServiceError('unauthenticated');
+    if (!isCurrentSession()) throw new ServiceError('session_ended');
     return reply;
   }
 

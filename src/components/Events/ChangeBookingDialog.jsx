@@ -18,7 +18,13 @@ const ChangeBookingDialog = ({ booking, now, onClose }) => {
   const form = useBookingChange(booking, now, onClose);
   const isOnline = useIsOnline();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
-  const requestClose = () => (form.isDirty ? setIsConfirmingDiscard(true) : onClose());
+
+  function requestClose() {
+    // A request in flight cannot be discarded, and only this dialog can show its failure.
+    if (form.isBusy) return;
+    if (form.isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
 
   if (isConfirmingDiscard) {
     return (
@@ -49,7 +55,12 @@ const ChangeBookingDialog = ({ booking, now, onClose }) => {
           isBusy={form.isBusy}
           onPress={form.saveChanges}
         />
-        <ActionButton label="Close" mode="secondary" onPress={requestClose} />
+        <ActionButton
+          label="Close"
+          mode="secondary"
+          disabled={form.isBusy}
+          onPress={requestClose}
+        />
       </View>
     </AppDialog>
   );

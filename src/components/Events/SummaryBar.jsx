@@ -18,37 +18,35 @@ const SummaryBar = ({ notice, summary, action }) => {
     return (
       <PinnedBar isStacked>
         {notice && <Notice {...notice} message={undefined} />}
-        {action?.disabled && <AppText variant="smallStrong">{summary.title}</AppText>}
-        {action && <ActionButton {...action} />}
+        {action.disabled && <AppText variant="smallStrong">{summary.title}</AppText>}
+        <ActionButton {...action} />
       </PinnedBar>
     );
   }
   return (
     <PinnedBar isStacked>
       {notice && <Notice {...notice} />}
-      {action && (
-        <View style={layoutStyles.row}>
-          <View style={styles.summary}>
-            {summary.title ? (
-              <AppText variant="bodyStrong" numberOfLines={2}>
-                {summary.title}
-              </AppText>
-            ) : null}
-            <AppText variant="caption" color="inkMuted">
-              {summary.caption}
+      <View style={layoutStyles.row}>
+        <View style={styles.summary}>
+          {summary.title ? (
+            <AppText variant="bodyStrong" numberOfLines={2}>
+              {summary.title}
             </AppText>
-          </View>
-          <ActionButton style={styles.action} {...action} />
+          ) : null}
+          <AppText variant="caption" color="inkMuted">
+            {summary.caption}
+          </AppText>
         </View>
-      )}
+        <ActionButton style={styles.action} {...action} />
+      </View>
     </PinnedBar>
   );
 };
 
 SummaryBar.propTypes = {
   notice: PropTypes.shape(Notice.propTypes),
-  summary: PropTypes.shape({ title: PropTypes.string, caption: PropTypes.string }),
-  action: PropTypes.shape(ActionButton.propTypes),
+  summary: PropTypes.shape({ title: PropTypes.string, caption: PropTypes.string }).isRequired,
+  action: PropTypes.shape(ActionButton.propTypes).isRequired,
 };
 
 export default SummaryBar;

@@ -9,9 +9,14 @@ import Notice from '../Notice.jsx';
 
 const AccountActions = ({ hasUnsavedInput, onSignedOut }) => {
   const { isSynced } = useProfile();
-  const { signOut, deletion } = useAccountActions(onSignedOut);
+  const { signOut, deletion, hasUnansweredAttempt } = useAccountActions(onSignedOut);
   const [openDialog, setOpenDialog] = useState(null);
-  const closeDialog = () => setOpenDialog(null);
+
+  function closeDialog() {
+    setOpenDialog(null);
+    deletion.clearFailure();
+  }
+
   return (
     <>
       <ActionButton label="Sign out" mode="secondary" onPress={() => setOpenDialog('signOut')} />
@@ -30,6 +35,12 @@ const AccountActions = ({ hasUnsavedInput, onSignedOut }) => {
           onConfirm={signOut}
           onDismiss={closeDialog}
         >
+          {hasUnansweredAttempt && (
+            <Notice
+              title="A booking is still unconfirmed"
+              message="Signing out doesn't cancel it. If it went through, the club e-mails you."
+            />
+          )}
           {(hasUnsavedInput || !isSynced) && (
             <Notice
               title="Your latest changes may be lost"

@@ -1,5 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { isLiveBooking } from '../../../common/booking.js';
+import { describeFoundBooking, findAttemptBooking } from '../../helpers/booking.helper.js';
 import useGuest from '../profile/useGuest.js';
 import useGuestStores from '../profile/useGuestStores.js';
 import useIsOnline from '../useIsOnline.js';
@@ -14,24 +16,28 @@ const useAttemptResolution = () => {
   const { attempts, isSignedIn } = useGuest();
   const bookings = useBookings().data;
   const isOnline = useIsOnline();
-  const { showSuccess } = useToast();
+  const { showError, showSuccess } = useToast();
 
   useQuery({
     queryKey: ['attemptLookup'],
-    queryFn: bookingsStore.lookUpAttempts,
+    async queryFn() {
+      const failedAttempts = await bookingsStore.lookUpAttempts();
+      for (const { eventTitle } of failedAttempts) {
+        showError(`Your booking for ${eventTitle} didn't go through`);
+      }
+      return failedAttempts;
+    },
     enabled: isSignedIn && isOnline && attempts.some(({ status }) => status === 'unconfirmed'),
     staleTime: 0,
     refetchInterval: LOOKUP_INTERVAL_MS,
   });
 
   useEffect(() => {
-    for (const { idempotencyKey } of attempts.filter(({ status }) => status !== 'sending')) {
-      const booking = bookings?.find((candidate) => candidate.idempotencyKey === idempotencyKey);
+    for (const attempt of attempts.filter(({ status }) => status !== 'sending')) {
+      const booking = findAttemptBooking(bookings ?? [], attempt);
       if (!booking) continue;
-      bookingsStore.removeAttempt(idempotencyKey);
-      const { title } = booking.event;
-      if (booking.status === 'confirmed') showSuccess(`Your booking for ${title} is confirmed`);
-      if (booking.status === 'pending') showSuccess(`You're on the waiting list for ${title}`);
+      bookingsStore.removeAttempt(attempt.idempotencyKey);
+      if (isLiveBooking(booking)) showSuccess(describeFoundBooking(booking, attempt));
     }
   }, [attempts, bookings, bookingsStore, showSuccess]);
 };

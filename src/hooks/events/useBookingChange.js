@@ -2,37 +2,42 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { getChangeRange } from '../../helpers/booking.helper.js';
 import { bookingFormSchema } from '../../helpers/guestForms.schema.js';
+import { omitEqualFields } from '../../helpers/record.helper.js';
 import useGuestStores from '../profile/useGuestStores.js';
 import useCapabilities from '../useCapabilities.js';
 import useServiceAction from '../useServiceAction.js';
 import useToast from '../useToast.js';
 
-/** The form that changes the party size or note of `booking`. */
+/** The form that changes `booking`. It sends only edited fields, as the others can be stale. */
 const useBookingChange = (booking, now, onSaved) => {
   const { haptics } = useCapabilities();
   const { bookingsStore } = useGuestStores();
   const { showSuccess } = useToast();
-  const { control, formState, handleSubmit, setValue } = useForm({
+  const { control, handleSubmit, setValue } = useForm({
     resolver: zodResolver(bookingFormSchema),
     mode: 'onChange',
-    defaultValues: { partySize: booking.partySize, note: booking.note },
+    values: { partySize: booking.partySize, note: booking.note },
+    resetOptions: { keepDirtyValues: true },
   });
-  const { runAction, isBusy, failure } = useServiceAction(async (changes) => {
-    await bookingsStore.changeBooking(booking.id, changes);
+  const { partySize, note } = useWatch({ control });
+  const { runAction, isBusy, failure } = useServiceAction(async (values) => {
+    await bookingsStore.changeBooking(booking.id, omitEqualFields(values, booking));
     showSuccess('Booking updated');
     onSaved();
   });
 
+  const isDirty = partySize !== booking.partySize || note.trim() !== booking.note;
   return {
     control,
-    partySize: useWatch({ control, name: 'partySize' }),
+    partySize,
     range: getChangeRange(booking, now),
-    isDirty: formState.isDirty,
+    isDirty,
     isBusy,
-    failure,
-    setPartySize(partySize) {
+    // A request that timed out has succeeded if the refreshed booking matches the form.
+    failure: isDirty ? failure : null,
+    setPartySize(value) {
       haptics.playSelection();
-      setValue('partySize', partySize, { shouldDirty: true });
+      setValue('partySize', value, { shouldDirty: true });
     },
     saveChanges: () => handleSubmit(runAction)(),
   };

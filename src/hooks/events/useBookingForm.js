@@ -55,6 +55,12 @@ const useBookingForm = (event, booking, now) => {
     if (!hasBooking) clearFailure();
   }, [clearFailure, hasBooking]);
 
+  // So is an `event_full` refusal once a full event has places again.
+  const isFull = event.placesLeft === 0;
+  useEffect(() => {
+    if (!isFull) clearFailure();
+  }, [clearFailure, isFull]);
+
   function submitOffer({ note }) {
     const { partySize, isWaitingList } = offer;
     const request = { eventId: event.id, eventTitle: event.title, partySize, isWaitingList, note };

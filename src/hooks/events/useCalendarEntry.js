@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { buildCalendarEntry } from '../../helpers/booking.helper.js';
 import useCapabilities from '../useCapabilities.js';
 import useClubContent from '../useClubContent.js';
+import useServiceAction from '../useServiceAction.js';
 import useToast from '../useToast.js';
 
 const useCalendarEntry = (booking) => {
@@ -10,7 +11,8 @@ const useCalendarEntry = (booking) => {
   const { showError, showSuccess } = useToast();
   const [isDenied, setIsDenied] = useState(false);
 
-  async function addToCalendar() {
+  // iOS rejects a second call while its form is open.
+  const { runAction: addToCalendar } = useServiceAction(async () => {
     try {
       const result = await calendar.addEvent(buildCalendarEntry(booking, club));
       setIsDenied(result === 'denied');
@@ -18,7 +20,7 @@ const useCalendarEntry = (booking) => {
     } catch {
       showError("Couldn't open a calendar on this phone");
     }
-  }
+  });
 
   return { addToCalendar, isDenied, dismissDenial: () => setIsDenied(false) };
 };

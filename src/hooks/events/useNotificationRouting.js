@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { ROUTES } from '../../constants/routes.constants.js';
-import { getFreshCopyKey } from '../../services/cache.store.js';
+import useGuestStores from '../profile/useGuestStores.js';
 import useProfile from '../profile/useProfile.js';
 import useCapabilities from '../useCapabilities.js';
 
@@ -11,16 +10,16 @@ const useNotificationRouting = () => {
   const { notificationPermission, pushGateway } = useCapabilities();
   const { notifyEvents } = useProfile().profile;
   const navigation = useNavigation();
-  const queryClient = useQueryClient();
+  const { bookingsStore } = useGuestStores();
 
   useEffect(() => {
     if (!notifyEvents) return undefined;
     return pushGateway.onNotification(async ({ eventId }) => {
       if (!eventId || (await notificationPermission.getStatus()) !== 'granted') return;
-      queryClient.invalidateQueries({ queryKey: getFreshCopyKey('events') });
+      bookingsStore.refreshEventsAndBookings();
       navigation.push(ROUTES.EVENT, { eventId });
     });
-  }, [navigation, notificationPermission, notifyEvents, pushGateway, queryClient]);
+  }, [bookingsStore, navigation, notificationPermission, notifyEvents, pushGateway]);
 };
 
 export default useNotificationRouting;

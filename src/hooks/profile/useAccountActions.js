@@ -1,11 +1,13 @@
-import useToast from '../useToast.js';
-import useGuestStores from './useGuestStores.js';
 import useServiceAction from '../useServiceAction.js';
+import useToast from '../useToast.js';
+import useGuest from './useGuest.js';
+import useGuestStores from './useGuestStores.js';
 
 /** Signing out and deleting the account. `onSignedOut` follows either. */
 const useAccountActions = (onSignedOut) => {
   const { guestStore } = useGuestStores();
   const { showError, showSuccess } = useToast();
+  const hasUnansweredAttempt = useGuest().attempts.some(({ status }) => status !== 'notReceived');
 
   async function signOut() {
     await guestStore.signOut().catch(() => showError("Couldn't clear everything from this phone"));
@@ -18,7 +20,7 @@ const useAccountActions = (onSignedOut) => {
     onSignedOut();
   });
 
-  return { signOut, deletion };
+  return { signOut, deletion, hasUnansweredAttempt };
 };
 
 export default useAccountActions;

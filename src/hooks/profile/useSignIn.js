@@ -5,9 +5,9 @@ import { SIGN_IN_CODE } from '../../../common/limits.js';
 import { SIGN_IN_STEP_SCHEMAS } from '../../helpers/guestForms.schema.js';
 import { describeFailure } from '../../helpers/refusal.helper.js';
 import useCapabilities from '../useCapabilities.js';
+import useServiceAction from '../useServiceAction.js';
 import useGuestStores from './useGuestStores.js';
 import useProfile from './useProfile.js';
-import useServiceAction from '../useServiceAction.js';
 
 const EMPTY_VALUES = { email: '', isDraftOwner: true, code: '', name: '' };
 

@@ -65,6 +65,12 @@ export function createScenario(events = [buildEvent({}, NOW)]) {
       .spyOn(capabilities.clubService, methodName)
       .mockRejectedValue(new ServiceError(code, problem));
 
+  /** The service handles each request at once, but its reply takes `delayMs`. */
+  function delayReplies(methodName, delayMs) {
+    const sleep = () => new Promise((resolve) => setTimeout(resolve, delayMs));
+    capabilities.clubService[methodName] = (...args) => club[methodName](...args).finally(sleep);
+  }
+
   async function launchApp(path) {
     await renderApp({ path, capabilities });
     await flushUpdates();
@@ -76,6 +82,7 @@ export function createScenario(events = [buildEvent({}, NOW)]) {
     content,
     codesByEmail,
     createAccount,
+    delayReplies,
     failRequests,
     launchApp,
 

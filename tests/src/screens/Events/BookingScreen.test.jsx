@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ServiceError } from '../../../../src/services/serviceError.js';
 import { buildEvent, formatHoursFrom } from '../../../fixtures/clubContent.js';
 import {
   ALEX,
@@ -8,6 +9,7 @@ import {
   pressLabel,
   pressText,
 } from '../../support/guestScenario.js';
+import { advanceTime } from '../../support/renderApp.jsx';
 
 const NOTE_LABEL = 'Note for the club (optional)';
 
@@ -39,6 +41,52 @@ test('a refused change is explained and keeps the typed note', async () => {
   await pressText('Save changes');
   expect(screen.getByText('This event is now full')).toBeOnTheScreen();
   expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('High chair');
+});
+
+test('changing the note keeps a party size that was changed on another phone', async () => {
+  const { scenario, guest, booking } = await openBooking();
+  await scenario.club.changeBooking(guest.token, booking.id, { partySize: 4 });
+  await pressText('Change booking');
+  await fillField(NOTE_LABEL, 'High chair');
+  await pressText('Save changes');
+  expect(await guest.listBookings()).toMatchObject([{ partySize: 4, note: 'High chair' }]);
+});
+
+test('a change whose reply is lost is not reported as failed once the refresh finds it', async () => {
+  const { scenario } = await openBooking();
+  scenario.capabilities.clubService.changeBooking = async (...args) => {
+    await scenario.club.changeBooking(...args);
+    throw new ServiceError('timeout');
+  };
+  await pressText('Change booking');
+  await pressLabel('More guests');
+  await pressText('Save changes');
+  expect(screen.queryByText("The club didn't answer")).toBeNull();
+  await pressText('Close');
+  expect(screen.queryByText('Your booking will stay as it was.')).toBeNull();
+});
+
+test('a refresh of the booking keeps the note that is being typed', async () => {
+  const { scenario, guest, booking } = await openBooking();
+  await scenario.club.changeBooking(guest.token, booking.id, { partySize: 4 });
+  scenario.failRequests('changeBooking', 'timeout');
+  await pressText('Change booking');
+  await fillField(NOTE_LABEL, 'High chair');
+  await pressText('Save changes');
+  expect(screen.getByLabelText('Party of 4')).toBeOnTheScreen();
+  expect(screen.getByLabelText(NOTE_LABEL)).toHaveDisplayValue('High chair');
+});
+
+test('the change dialog stays open for the answer to a request in flight', async () => {
+  const { scenario, event } = await openBooking();
+  scenario.delayReplies('changeBooking', 500);
+  await pressText('Change booking');
+  await pressLabel('More guests');
+  event.placesLeft = 0;
+  await pressText('Save changes');
+  await pressText('Close');
+  await advanceTime(500);
+  expect(screen.getByText('This event is now full')).toBeOnTheScreen();
 });
 
 test('closing the change dialog with edits asks first', async () => {

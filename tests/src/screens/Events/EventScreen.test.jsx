@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildEvent, formatHoursFrom } from '../../../fixtures/clubContent.js';
 import {
   createScenario,
@@ -72,10 +73,7 @@ test('a booking made on another phone is explained and shown', async () => {
 
 test('a refusal that arrives after the guest has left is still reported', async () => {
   const { scenario, event } = await openEvent();
-  scenario.capabilities.clubService.createBooking = async (...args) => {
-    await new Promise((resolve) => setTimeout(resolve, 500));
-    return scenario.club.createBooking(...args);
-  };
+  scenario.delayReplies('createBooking', 500);
   event.placesLeft = 0;
   await pressText('Book 1 place');
   await pressLabel('Back');
@@ -83,6 +81,31 @@ test('a refusal that arrives after the guest has left is still reported', async 
   expect(
     await screen.findByText("Harvest Supper wasn't booked. This event is now full"),
   ).toBeOnTheScreen();
+});
+
+test('signing out during a booking warns, and does not report the booking as refused', async () => {
+  const { scenario } = await openEvent();
+  scenario.delayReplies('createBooking', 500);
+  await pressText('Book 1 place');
+  await pressLabel('Back');
+  await pressLabel('Profile');
+  await pressText('Sign out');
+  expect(screen.getByText('A booking is still unconfirmed')).toBeOnTheScreen();
+  await pressText('Yes, sign out');
+  await advanceTime(500);
+  await flushUpdates();
+  expect(screen.queryByText(/wasn't booked/)).toBeNull();
+});
+
+test('"This event is now full" is withdrawn when a refresh finds places', async () => {
+  const { event } = await openEvent();
+  event.placesLeft = 0;
+  await pressText('Book 1 place');
+  event.placesLeft = 2;
+  fireEvent(screen.UNSAFE_getAllByType(RefreshControl).at(-1), 'refresh');
+  await flushUpdates();
+  expect(screen.getByText('2 places left')).toBeOnTheScreen();
+  expect(screen.queryByText('This event is now full')).toBeNull();
 });
 
 test('a party that does not fit can choose the waiting list and sees its position', async () => {

@@ -78,6 +78,26 @@ test('a changed request gets a new key', async () => {
   expect(listSentKeys(createBooking)).toEqual(['id-1', 'id-2']);
 });
 
+test('a first request that arrives late resolves the changed one, with its own party size', async () => {
+  const createBooking = await bookWithFailure();
+  await advanceTime(20_000);
+  await scenario.club.createBooking(...createBooking.mock.calls[0]);
+  await pressLabel('More guests');
+  await pressText('Book 2 places');
+  expect(
+    await screen.findByText("You're already booked for Harvest Supper, as a party of 1"),
+  ).toBeOnTheScreen();
+});
+
+test('a guest who has left the event is told that the booking did not go through', async () => {
+  await bookWithFailure();
+  await pressLabel('Back');
+  await advanceTime(15_000);
+  expect(
+    await screen.findByText("Your booking for Harvest Supper didn't go through"),
+  ).toBeOnTheScreen();
+});
+
 test('failed lookups never turn an unconfirmed booking into a failed one', async () => {
   scenario.failRequests('getBookings', 'unreachable');
   await bookWithFailure();
