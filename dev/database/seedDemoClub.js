@@ -31,9 +31,9 @@ async function insertDemoBooking(tx, { eventId, name, email, partySize, note, st
 
 /** 'demo' if this module seeded the database, 'empty' if no club is set up, else 'other'. */
 export async function identifyDatabase(db) {
+  if ((await getClub(db)).name === '') return 'empty';
   const { rows } = await db.query("SELECT to_regclass('demo_marker') AS marker");
-  if (rows[0].marker) return 'demo';
-  return (await getClub(db)).name === '' ? 'empty' : 'other';
+  return rows[0].marker ? 'demo' : 'other';
 }
 
 /** Fills an empty database, renews a demo one, and leaves any other club's untouched. */
@@ -42,7 +42,7 @@ export async function seedDemoClub({ db, mediaDirectory, now }) {
   if (databaseKind === 'demo') await renewDemoDates(db, now);
   if (databaseKind !== 'empty') return;
 
-  await db.query('CREATE TABLE demo_marker ()');
+  await db.query('CREATE TABLE IF NOT EXISTS demo_marker ()');
   await loadContent({ db, mediaDirectory, now }, buildDemoContent(now), DEMO_DIRECTORY);
   await db.runTransaction(async (tx) => {
     await addStaff(tx, TEST_LOGINS.staff);
