@@ -14,14 +14,14 @@ const HORIZONTAL_OFFSETS = [14, 24, 4, -8, 40, -24, 62];
 const VERTICAL_OFFSETS = [0, -12, 12, -24, 24, -40, 40, -58, 58];
 
 // In points of leader length.
-const COSTS = { coveredMarker: 30, compactWidth: 26, coveredLine: 50, wrongSide: 60, crossing: 80 };
+const COSTS = { coveredMarker: 30, compactWidth: 26, coveredLine: 50, wrongSide: 60 };
 
 const clampValue = (value, min, max) => Math.min(max, Math.max(min, value));
 
 const containsAny = (box, points) => points.some((point) => isInsideBox(point, box));
 
 const sampleLeader = ([start, end]) =>
-  [0.2, 0.4, 0.6, 0.8].map((fraction) => interpolatePoint(start, end, fraction));
+  [0.2, 0.3, 0.4, 0.5, 0.6, 0.7, 0.8].map((fraction) => interpolatePoint(start, end, fraction));
 
 /** Boxes of one size on both sides of `anchor`, kept within `bounds`, each with its leader line. */
 function listCandidates(anchor, { width, height }, bounds) {
@@ -52,6 +52,14 @@ function isFree({ box }, { obstacles, anchors, placedLabels }) {
   );
 }
 
+/** A leader that runs under another label would seem to belong to that label. */
+function hasHiddenLeader({ box, leader }, { leaderPoints, placedLabels }) {
+  const points = sampleLeader(leader);
+  return (
+    containsAny(box, leaderPoints) || placedLabels.some((label) => containsAny(label.box, points))
+  );
+}
+
 function computeBaseCost({ box, leader }, label) {
   const oppositeSide = getBoxCentre(box).x < label.anchor.x ? 'right' : 'left';
   let cost = measureDistance(...leader);
@@ -60,14 +68,10 @@ function computeBaseCost({ box, leader }, label) {
   return cost;
 }
 
-function computeOverlapCost({ box, leader }, scene) {
-  const leaderPoints = sampleLeader(leader);
+function computeOverlapCost({ box }, scene) {
   let cost = 0;
   if (containsAny(padBox(box, scene.markerRadius), scene.anchors)) cost += COSTS.coveredMarker;
   if (containsAny(padBox(box, scene.lineClearance), scene.linePoints)) cost += COSTS.coveredLine;
-  if (containsAny(box, scene.leaderPoints)) cost += COSTS.crossing;
-  if (scene.placedLabels.some((other) => containsAny(other.box, leaderPoints)))
-    cost += COSTS.crossing;
   return cost;
 }
 
@@ -82,7 +86,7 @@ function findBestCandidate(label, scene) {
     const baseCost = computeBaseCost(candidate, label);
     if (baseCost >= best.cost || !isFree(candidate, scene)) continue;
     const cost = baseCost + computeOverlapCost(candidate, scene);
-    if (cost < best.cost) best = { candidate, cost };
+    if (cost < best.cost && !hasHiddenLeader(candidate, scene)) best = { candidate, cost };
   }
   return best.candidate;
 }

@@ -11,6 +11,7 @@ const content = buildClubContent();
 const greenCentre = content.holes[0].green.centre;
 const fairwayPosition = offsetPosition(greenCentre, { north: -152 });
 content.holes[0].flyoverUrl = '/media/missing.mp4';
+content.holes[1].flyoverUrl = 'media/flyovers/hole-02.mp4';
 
 let environment;
 before(async () => {
@@ -89,7 +90,7 @@ test('a tap on the map measures to that spot and on to the green', async () => {
   };
 
   // On the line of play, a little over half-way up this 390-yard hole.
-  await phone.page.getByLabel('Map of hole 1').tap({ position: { x: 253, y: 245 } });
+  await phone.page.getByLabel('Map of hole 1').tap({ position: { x: 253, y: 235 } });
 
   const toTarget = await readYards('To here');
   assert.ok(toTarget > 195 && toTarget < 220, `${toTarget} yards to the target`);
@@ -108,6 +109,18 @@ test('the course, its maps, distances and tips work offline', async () => {
 
   assert.match(await phone.page.getByTestId('map-label').innerText(), /Bunker\s+123/);
   await phone.getText('Start left').waitFor();
+});
+
+test('a flyover is requested only when it is played', async () => {
+  const phone = await openGuide({ path: 'course/2' });
+  const hasRequestedVideo = () => phone.requests.some(({ url }) => url.endsWith('.mp4'));
+  await waitUntil(() => phone.requests.some(({ url }) => url === '/menu-items'));
+  assert.equal(hasRequestedVideo(), false);
+
+  await phone.getButton('Play flyover').click();
+
+  await phone.page.waitForFunction(() => document.querySelector('video')?.currentTime > 0);
+  assert.equal(hasRequestedVideo(), true);
 });
 
 test('a flyover that fails to load says "Video unavailable"', async () => {

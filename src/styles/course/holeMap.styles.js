@@ -6,9 +6,10 @@ const PANEL = { left: spacing.md, top: spacing.md, width: 116 };
 const CHIP = { width: 150, height: 24 };
 const BUTTON = { width: sizes.touchTarget, height: sizes.touchTarget };
 const MIN_MAP_HEIGHT = 400;
+const MAP_HEIGHT_FRACTION = 0.56;
 
 export const getMapHeight = (windowHeight) =>
-  Math.max(MIN_MAP_HEIGHT, Math.round(windowHeight * 0.58));
+  Math.max(MIN_MAP_HEIGHT, Math.round(windowHeight * MAP_HEIGHT_FRACTION));
 
 /** The controls keep to the left column, clear of the hole. The panel's height is its maximum. */
 export function getMapBoxes({ width, height }) {
