@@ -27,7 +27,8 @@ export function replaceDatabaseName(databaseUrl, databaseName) {
   return url.href;
 }
 
-const quoteDatabaseName = (databaseUrl) => pg.escapeIdentifier(new pg.Client(databaseUrl).database);
+const getDatabaseName = (databaseUrl) => new pg.Client(databaseUrl).database;
+const quoteDatabaseName = (databaseUrl) => pg.escapeIdentifier(getDatabaseName(databaseUrl));
 
 function explainFailure(error, { host, port, user }) {
   const startCommand = '  sudo service postgresql start';
@@ -72,8 +73,15 @@ export async function createDatabaseIfMissing(databaseUrl) {
   }
 }
 
-export const dropDatabase = (databaseUrl) =>
-  runMaintenanceStatement(
+export async function dropDatabase(databaseUrl) {
+  // DROP ... WITH (FORCE) is refused when an autovacuum worker, which is not ours, is connected.
+  await runMaintenanceStatement(
     databaseUrl,
-    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)} WITH (FORCE)`,
+    `SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+     WHERE usename = current_user AND datname = ${pg.escapeLiteral(getDatabaseName(databaseUrl))}`,
   );
+  await runMaintenanceStatement(
+    databaseUrl,
+    `DROP DATABASE IF EXISTS ${quoteDatabaseName(databaseUrl)}`,
+  );
+}
