@@ -1,12 +1,11 @@
 import { useMemo, useState } from 'react';
 import { FlatList } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { formatCardDate } from '../../helpers/seasonText.helper.js';
 import useRoundDeletion from '../../hooks/season/useRoundDeletion.js';
 import useSeason from '../../hooks/season/useSeason.js';
 import usePageScrollProps from '../../hooks/usePageScrollProps.jsx';
 import { styles } from '../../styles/season/seasonPage.styles.js';
-import ConfirmDialog from '../ConfirmDialog.jsx';
+import DeleteRoundDialog from '../Round/DeleteRoundDialog.jsx';
 import SeasonHeader from './SeasonHeader.jsx';
 import SwipeableRoundRow from './SwipeableRoundRow.jsx';
 
@@ -45,11 +44,8 @@ const SeasonList = () => {
         )}
       />
       {deletion.card && (
-        <ConfirmDialog
-          title="Delete this round?"
-          message={`The round of ${formatCardDate(deletion.card, 'D MMMM YYYY')} will be removed from this phone, with its players and scores. This can't be undone.`}
-          confirmLabel="Delete round"
-          dismissLabel="Keep round"
+        <DeleteRoundDialog
+          round={deletion.card.round}
           isBusy={deletion.isDeleting}
           onConfirm={deletion.confirmDeletion}
           onDismiss={deletion.cancelDeletion}
