@@ -8,7 +8,7 @@ import { decodeText } from '../imports/text.js';
 import { readSettings } from '../settings.js';
 import { dumpContent } from './dumpContent.js';
 import { loadContent } from './loadContent.js';
-import { describeMissingMedia, describeUnknownFields } from './loadWarnings.js';
+import { describeMissingMedia, listLoadWarnings } from './loadWarnings.js';
 
 /** Migrates first, so that a command works before the service has ever started. */
 async function runWithDatabase(work) {
@@ -49,9 +49,8 @@ export async function runLoadCommand(filePath) {
   const content = await readJsonFile(filePath);
   await runWithDatabase(async (context) => {
     await loadContent(context, content, dirname(filePath));
-    printWarnings(await describeMissingMedia(context));
+    printWarnings(await listLoadWarnings(context, content));
   });
-  printWarnings(describeUnknownFields(content));
   const parts = Object.entries(content).map(([name, value]) =>
     Array.isArray(value) ? `${name} (${value.length})` : name,
   );

@@ -1,8 +1,12 @@
 import { existsSync } from 'node:fs';
 import { join } from 'node:path';
+import { listHoles } from '../course/course.queries.js';
+import { getTeeValue, listTeeNames } from '../course/scorecardRules.js';
 import { eventResponseSchema } from '../events/events.schema.js';
+import { formatHoles } from '../imports/report.js';
 import { listReferencedMedia } from '../media/media.queries.js';
 import { MEDIA_URL_PREFIX } from '../media/mediaFiles.js';
+import { describeRecord } from './loadErrors.js';
 import { CONTENT_RESPONSE_SCHEMAS } from './responses.schema.js';
 
 const listRecordFields = (path) => Object.keys(CONTENT_RESPONSE_SCHEMAS[path].element.shape);
@@ -18,12 +22,32 @@ const FIELDS_BY_LIST = {
 };
 
 /** A message for each field of a loaded file that no record has, such as a misspelt `priceText`. */
-export function describeUnknownFields(content) {
+function describeUnknownFields(content) {
   return Object.entries(content).flatMap(([listName, records]) => {
     const fields = new Set([records].flat().flatMap(Object.keys));
     return [...fields]
       .filter((field) => field !== 'id' && !FIELDS_BY_LIST[listName].includes(field))
       .map((field) => `${listName}: ignored the unknown field ${JSON.stringify(field)}.`);
+  });
+}
+
+/** A file that counts places as sold elsewhere would otherwise oversell the event unnoticed. */
+const describeIgnoredPlaces = (events) =>
+  events.flatMap((event, index) =>
+    event.placesLeft < event.capacity
+      ? `${describeRecord('events', index, event)}: ignored placesLeft, which only bookings lower.`
+      : [],
+  );
+
+/** A hole's `lengthsByTee` replaces the stored one whole, so a partial one removes lengths. */
+function describeMissingLengths(holes) {
+  return listTeeNames(holes).flatMap((teeName) => {
+    const numbers = holes
+      .filter((hole) => getTeeValue(hole.lengthsByTee, teeName) === null)
+      .map(({ number }) => number);
+    return numbers.length > 0
+      ? `holes: there is no ${teeName} length for ${formatHoles(numbers)}.`
+      : [];
   });
 }
 
@@ -33,4 +57,14 @@ export async function describeMissingMedia({ db, mediaDirectory }) {
   return fileNames
     .filter((fileName) => !existsSync(join(mediaDirectory, fileName)))
     .map((fileName) => `MEDIA_DIR has no file for ${MEDIA_URL_PREFIX}${fileName}.`);
+}
+
+/** The warnings for `content`, once it has been loaded. */
+export async function listLoadWarnings(context, content) {
+  return [
+    ...describeUnknownFields(content),
+    ...describeIgnoredPlaces(content.events ?? []),
+    ...describeMissingLengths(content.holes ? await listHoles(context.db) : []),
+    ...(await describeMissingMedia(context)),
+  ];
 }

@@ -55,6 +55,18 @@ function findDuplicateHoleIssues(holes) {
   );
 }
 
+/** Ratings are stored by `getTeeKey`, so "White" and "white" cannot be two tees. */
+function findTeeSpellingIssues(holes) {
+  const teeNames = listTeeNames(holes);
+  return teeNames.flatMap((teeName) => {
+    const firstName = teeNames.find((name) => getTeeKey(name) === getTeeKey(teeName));
+    if (firstName === teeName) return [];
+    const index = holes.findIndex((hole) => Object.hasOwn(hole.lengthsByTee, teeName));
+    const message = `The tee "${teeName}" is spelt "${firstName}" elsewhere. Use one spelling`;
+    return [{ path: [index, 'lengthsByTee'], message }];
+  });
+}
+
 export function findScorecardIssues(holes) {
   const duplicateHoleIssues = findDuplicateHoleIssues(holes);
   if (duplicateHoleIssues.length > 0) return duplicateHoleIssues;
@@ -62,5 +74,5 @@ export function findScorecardIssues(holes) {
     const message = `${HOLE_COUNT} holes are needed, and this card has ${holes.length}`;
     return [{ path: [], message }];
   }
-  return findStrokeIndexIssues(holes);
+  return [...findTeeSpellingIssues(holes), ...findStrokeIndexIssues(holes)];
 }

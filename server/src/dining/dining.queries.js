@@ -37,16 +37,19 @@ export async function markMenuUpdated(db, restaurantId, now) {
   );
 }
 
-/** One restaurant's items, or all. A section's items are adjacent, ordered by its first item. */
+/**
+ * One restaurant's items, or all. Section names are case-insensitive: a section's items are
+ * adjacent, and its first item gives it its position and spelling.
+ */
 export async function listMenuItems(db, restaurantId = null) {
   const { rows } = await db.query(
-    `SELECT item.id, restaurant_id AS "restaurantId", section, item.name, description,
+    `SELECT item.id, restaurant_id AS "restaurantId",
+            first_value(section) OVER section_items AS section, item.name, description,
             price_text AS "priceText", dietary_tags AS "dietaryTags"
      FROM menu_items AS item JOIN restaurants ON restaurants.id = restaurant_id
      WHERE $1::text IS NULL OR restaurant_id = $1
-     ORDER BY restaurants.sort_order,
-              min(item.sort_order) OVER (PARTITION BY restaurant_id, section),
-              item.sort_order`,
+     WINDOW section_items AS (PARTITION BY restaurant_id, lower(section) ORDER BY item.sort_order)
+     ORDER BY restaurants.sort_order, min(item.sort_order) OVER section_items, item.sort_order`,
     [restaurantId],
   );
   return rows;

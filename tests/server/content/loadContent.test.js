@@ -106,6 +106,16 @@ test("a menu takes the file's order, with each section together", async () => {
   assert.deepEqual(await fetchItemNames(), ['Soup', 'Pâté', 'Pie']);
 });
 
+test('section names that differ only in letter case are published as one section', async () => {
+  await publishMenu([
+    buildItem('Mains', 'Pie'),
+    buildItem('Sides', 'Peas'),
+    buildItem('mains', 'Stew'),
+  ]);
+  const sections = (await fetchBody('/menu-items')).map(({ section }) => section);
+  assert.deepEqual(sections, ['Mains', 'Mains', 'Sides']);
+});
+
 test('updating one item leaves it in its position', async () => {
   await publishMenu([buildItem('Mains', 'Pie'), buildItem('Mains', 'Stew')]);
   await publishMenu([buildItem('Mains', 'Pie', { priceText: '£9' })]);
@@ -195,6 +205,11 @@ const REFUSALS = [
     "a tee's repeated stroke index",
     { holes: changeHole(1, { strokeIndexesByTee: { red: 11 } }) },
     /stroke index 11 from the red tees/,
+  ],
+  [
+    'a tee in two spellings',
+    { holes: changeHole(1, { lengthsByTee: { White: 400 } }) },
+    /\(hole 2\): lengthsByTee: The tee "White" is spelt "white" elsewhere/,
   ],
   ['nine holes', { holes: content.holes.slice(0, 9) }, /18 holes are needed, and this card has 9/],
 ];

@@ -173,3 +173,8 @@ test('warns when the first section is named above the headings', async () => {
   const { warnings } = await readText('Starters\nItem,Price\nSoup,6\nMains\nPie,14');
   assert.match(joinTexts(warnings), /Row 3: no section is named .* under "Menu"/);
 });
+
+test('section names that differ only in letter case are one section', async () => {
+  const sections = await readField('section', 'Section,Item\nMains,Pie\nMAINS,Stew');
+  assert.deepEqual(sections, ['Mains', 'Mains']);
+});

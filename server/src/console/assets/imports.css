@@ -82,19 +82,14 @@
 }
 
 .choice-fields {
-  display: flex;
+  display: grid;
   gap: 6px;
   margin-top: 6px;
-}
-
-.choice-fields .field {
-  flex: 2;
 }
 
 /* A tee's name is shown only beside a role that takes one. */
 .choice-fields .field + .field {
   display: none;
-  flex: 1;
 }
 
 .choice-fields .field:has(option[value$=':']:checked) + .field {

@@ -4,7 +4,12 @@ import { createEventSchema } from '../../events/events.schema.js';
 import { saveEvent } from '../../events/events.service.js';
 import { formatCount } from '../../formatCount.js';
 import { createFieldProblem } from '../../http/problem.js';
-import { EVENT_LIST_LINK, getDoorListLink, getDoorListPath } from './eventView.js';
+import {
+  EVENT_LIST_LINK,
+  getDoorListLink,
+  getDoorListPath,
+  PHONE_GUESTS_NOTE,
+} from './eventView.js';
 
 const NEW_EVENT = { maxPartySize: 4, placesSold: 0 };
 
@@ -53,7 +58,9 @@ function describeSections({ placesSold }) {
     { fields: DETAIL_FIELDS },
     {
       title: 'When and where',
-      hint: hasGuests && 'If you change these, everyone booked or waiting is e-mailed.',
+      hint:
+        hasGuests &&
+        `If you change these, guests booked or waiting are e-mailed. ${PHONE_GUESTS_NOTE}`,
       fields: SCHEDULE_FIELDS,
     },
     {

@@ -2,6 +2,8 @@ import { getEventStatus } from '../../../../common/booking.js';
 
 export const EVENT_LIST_LINK = { path: '/console/events', label: 'Events' };
 
+export const PHONE_GUESTS_NOTE = 'Guests who booked by phone get no e-mail, so tell them yourself.';
+
 export const getEventPath = (eventId) => `${EVENT_LIST_LINK.path}/${eventId}`;
 export const getDoorListPath = (eventId) => `${getEventPath(eventId)}/bookings`;
 export const getDoorListLink = (event) => ({ path: getDoorListPath(event.id), label: event.title });

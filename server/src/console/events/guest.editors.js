@@ -5,15 +5,17 @@ import { cancelEvent, messageGuests } from '../../events/events.service.js';
 import { formatCount } from '../../formatCount.js';
 import { Problem } from '../../http/problem.js';
 import { createActionEditor } from './createActionEditor.js';
-
-const PHONE_GUESTS_NOTE = 'Guests who booked by phone get no e-mail, so tell them yourself.';
+import { PHONE_GUESTS_NOTE } from './eventView.js';
 
 export const phoneBookingEditor = createActionEditor({
   getDefaults: () => ({ partySize: 1 }),
 
   describeForm: (event) => ({
     title: 'Take a booking',
-    subtitle: `${formatCount(event.placesLeft, 'place')} left. You can do this even after booking has closed in the app.`,
+    subtitle:
+      event.placesLeft === 0
+        ? 'This event is full. To let more people in, edit it and raise the capacity.'
+        : `${formatCount(event.placesLeft, 'place')} left. You can do this even after booking has closed in the app.`,
     isNew: true,
     sections: [
       {
@@ -96,6 +98,7 @@ export const cancellationEditor = createActionEditor({
 
   async save(transaction, { reason }, { event }) {
     const mailCount = await cancelEvent(transaction, event.id, { reason });
+    if (mailCount === 0) return { notice: 'Event cancelled' };
     return { notice: `Event cancelled. E-mailing ${formatCount(mailCount, 'guest')}` };
   },
 });

@@ -4,7 +4,7 @@ import { shiftEventTimes } from '../../events/reschedule.js';
 import { createFieldProblem } from '../../http/problem.js';
 import { createActionEditor } from './createActionEditor.js';
 import { assertNotInPast } from './event.editor.js';
-import { getDoorListPath } from './eventView.js';
+import { getDoorListPath, PHONE_GUESTS_NOTE } from './eventView.js';
 
 const START_FIELD = {
   name: 'startsAt',
@@ -24,7 +24,7 @@ export const moveEditor = createActionEditor({
 
   describeForm: (event) => ({
     title: 'Move event',
-    subtitle: 'Bookings stay as they are, and everyone booked or waiting is e-mailed.',
+    subtitle: `Bookings stay as they are, and guests booked or waiting are e-mailed. ${PHONE_GUESTS_NOTE}`,
     sections: [{ fields: [START_FIELD, { name: 'venue', label: 'Venue', isOptional: true }] }],
     schema: createEventFieldsSchema(event.timeZone).pick({ startsAt: true, venue: true }),
     submitLabel: 'Move and tell guests',

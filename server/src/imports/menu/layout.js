@@ -47,6 +47,11 @@ function parseRole(text) {
 
 export const countValues = ({ cells }) => cells.filter(Boolean).length;
 
+export function readText({ cells }, columns, role) {
+  const texts = columns.filter((column) => column.role === role).map(({ index }) => cells[index]);
+  return texts.filter(Boolean).join(' · ');
+}
+
 /** With no known heading, the table's first row is the header unless it holds a figure. */
 function findHeaderRow(rows, mapping) {
   const tableRows = rows.filter((row) => countValues(row) > 1);

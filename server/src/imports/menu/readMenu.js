@@ -1,70 +1,21 @@
 import { menuItemSchema } from '../../dining/dining.schema.js';
-import { createReport, formatList, quoteText } from '../report.js';
+import { createReport, quoteText } from '../report.js';
 import { reportUnmatchedColumns } from '../sheet/columns.js';
 import { readSheet } from '../sheet/readSheet.js';
 import {
-  countValues,
   createHeadingTest,
   listAbsentFields,
   readLayout,
+  readText,
   reportRoleProblems,
 } from './layout.js';
 import { createPriceReader } from './prices.js';
+import { assignSections } from './sections.js';
 import { createTagReader } from './tagReader.js';
 
-const DEFAULT_SECTION = 'Menu';
 const FIELD_NOUNS = { priceText: 'price', dietaryTags: 'dietary tags' };
 // What a spreadsheet leaves of a broken formula, or of a price such as "4/5" taken for a date.
 const SPREADSHEET_ARTEFACT = /^(#(REF!|VALUE!|DIV\/0!|NAME\?|NUM!|N\/A|#+)|\d{4}-\d\d-\d\d)$/;
-
-function readText({ cells }, columns, role) {
-  const texts = columns.filter((column) => column.role === role).map(({ index }) => cells[index]);
-  return texts.filter(Boolean).join(' · ');
-}
-
-/**
- * Returns the dishes' rows, each with its `section`. A section is named in its own column, where
- * an empty cell continues the one above, or by a row that holds nothing else.
- */
-function assignSections({ bodyRows, columns }, report) {
-  const hasRole = (role) => columns.some((column) => column.role === role && column.samples[0]);
-  const hasSectionColumn = hasRole('section');
-  const isHeadingRow = (row) => {
-    if (countValues(row) > 1) return false;
-    if (hasSectionColumn) return Boolean(readText(row, columns, 'section'));
-    return hasRole('price') && Boolean(row.cells[0] || readText(row, columns, 'name'));
-  };
-
-  const dishRows = [];
-  const headings = [];
-  let section = DEFAULT_SECTION;
-  bodyRows.forEach((row, index) => {
-    if (!isHeadingRow(row)) {
-      section = readText(row, columns, 'section') || section;
-      dishRows.push({ ...row, section });
-      return;
-    }
-    section = row.cells.find(Boolean);
-    const nextRow = bodyRows[index + 1];
-    if (nextRow && !isHeadingRow(nextRow)) headings.push(quoteText(section));
-    else
-      report.addWarning(
-        `Row ${row.number}: ${quoteText(section)} has no price and no dishes under it, and is left out.`,
-      );
-  });
-  if (!hasSectionColumn && headings.length > 0) {
-    report.addWarning(
-      `Read as section names, because they have no price: ${formatList(headings)}.`,
-    );
-  }
-  if (dishRows[0]?.section === DEFAULT_SECTION && dishRows.at(-1).section !== DEFAULT_SECTION) {
-    report.addWarning(
-      `Row ${dishRows[0].number}: no section is named between the headings and this dish, ` +
-        `so the first dishes are under ${quoteText(DEFAULT_SECTION)}.`,
-    );
-  }
-  return dishRows;
-}
 
 function findRowProblem(row, { header, columns }) {
   if (header && row.cells.length > header.cells.length) {
