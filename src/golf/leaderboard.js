@@ -32,16 +32,26 @@ function compareTotals(card, other, { format, holes, isFinished }) {
   return getNetToPar(card) - getNetToPar(other);
 }
 
-function canCountBack(card, other, { format, holes, cards }) {
-  if (format === 'stroke') return card.isComplete && other.isComplete;
-  const isHolePlayed = (_, index) => cards.some((anyCard) => anyCard.holes[index].isPlayed);
-  return format === 'stableford' && holes.every(isHolePlayed);
+/**
+ * Whether the holes from `firstHole` on were played. Stroke play needs them on every card level with
+ * `card`; in Stableford a player's blank on a hole that the group played is 0 points.
+ */
+function canCountBack(card, { firstHole }, input) {
+  const { format, holes, cards } = input;
+  if (format === 'match') return false;
+  const levelCards = cards.filter((other) => compareTotals(card, other, input) === 0);
+  return holes.every(({ number }, index) => {
+    if (number < firstHole) return true;
+    const hasScore = (anyCard) => anyCard.holes[index].isPlayed;
+    return format === 'stroke' ? levelCards.every(hasScore) : cards.some(hasScore);
+  });
 }
 
 function compareCards(card, other, input) {
   const order = compareTotals(card, other, input);
-  if (order !== 0 || !canCountBack(card, other, input)) return { order, countback: null };
+  if (order !== 0) return { order, countback: null };
   for (const range of listCountbackRanges(input.holes)) {
+    if (!canCountBack(card, range, input)) break;
     const difference =
       getCountbackValue(card, range, input) - getCountbackValue(other, range, input);
     if (difference !== 0) return { order: difference, countback: range };

@@ -52,11 +52,13 @@ function settleHoles(input) {
   }));
 }
 
-function formatResult({ lead, holesPlayed, holesLeft, concededBy }) {
+function formatResult({ lead, holesPlayed, holesLeft, concededBy, hasPendingHole }) {
   if (concededBy) return 'Conceded';
   const standing = lead === 0 ? 'All square' : `${lead} up`;
   if (holesLeft === 0 || holesPlayed === 0) return standing;
-  return lead > holesLeft ? `${lead}&${holesLeft}` : `${standing} thru ${holesPlayed}`;
+  // The winner can be certain while a hole is pending, but the margin depends on that hole.
+  const isMarginFinal = lead > holesLeft && !hasPendingHole;
+  return isMarginFinal ? `${lead}&${holesLeft}` : `${standing} thru ${holesPlayed}`;
 }
 
 /**
@@ -80,13 +82,16 @@ export function scoreMatch(input) {
   const leader = getFavouredSide(leadOfA);
   const lead = Math.abs(leadOfA);
   const holesPlayed = input.holes.length - holesLeft;
-  const isPlayedOut = lead > holesLeft || holesLeft === 0;
-  const concededBy = isPlayedOut ? null : (matchConcession?.side ?? null);
-  const isDecided = isPlayedOut || concededBy !== null;
+  const hasPendingHole = holes.length > holesPlayed;
+  // Rule 3.2b: a concession ends the match, however its holes are settled afterwards.
+  const concededBy = matchConcession?.side ?? null;
+  const isDecided = concededBy !== null || lead > holesLeft || holesLeft === 0;
+  const winnerOnHoles = isDecided ? leader : null;
   return {
-    winner: isPlayedOut ? leader : (OPPOSING_SIDE[concededBy] ?? null),
-    text: formatResult({ lead, holesPlayed, holesLeft, concededBy }),
+    winner: concededBy ? OPPOSING_SIDE[concededBy] : winnerOnHoles,
+    text: formatResult({ lead, holesPlayed, holesLeft, concededBy, hasPendingHole }),
     isDecided,
+    hasPendingHole,
     isDormie: !isDecided && lead === holesLeft,
     concededBy,
     leader,

@@ -114,6 +114,20 @@ describe('the leaderboard', () => {
     expect(winner).toMatchObject({ playerId: 'p2', countback: { firstHole: 10 } });
   });
 
+  test.each(['stroke', 'stableford'])('%s counts back when the group skipped hole 1', (format) => {
+    const players = [buildBogeys(10), buildBogeys(2)].map((strokes) => ({
+      strokes: [undefined, ...strokes.slice(1)],
+    }));
+    expect(rankPlayers(format, players)[0]).toMatchObject({ playerId: 'p2', isTied: false });
+  });
+
+  test.each(['stroke', 'stableford'])('%s stopped at hole 12 has no countback', (format) => {
+    const players = [buildBogeys(10), buildBogeys(2)].map((strokes) => ({
+      strokes: strokes.slice(0, 12),
+    }));
+    expect(rankPlayers(format, players)).toMatchObject([{ isTied: true }, { isTied: true }]);
+  });
+
   test('players still level after countback tie', () => {
     const leaderboard = rankPlayers('stroke', [
       { strokes: PARS },

@@ -45,6 +45,25 @@ describe('the result', () => {
   });
 });
 
+describe('a skipped hole', () => {
+  const skipFirstHole = (strokeLists) => strokeLists.map((strokes) => [undefined, ...strokes]);
+  const tenWins = skipFirstHole([Array(10).fill(4), Array(10).fill(5)]);
+
+  test('leaves a certain winner without a final margin while it is pending', () => {
+    expect(scoreMatch(tenWins, IN_PROGRESS)).toMatchObject({ winner: 'A', text: '10 up thru 10' });
+  });
+
+  test('counts as a half in the final margin', () => {
+    expect(scoreMatch(tenWins).text).toBe('9&8');
+  });
+
+  test('does not overturn a concession when it is halved', () => {
+    const seventeenHalves = skipFirstHole([Array(17).fill(4), Array(17).fill(4)]);
+    const matchConcession = { side: 'A', holeCount: 18 };
+    expect(scoreMatch(seventeenHalves, { matchConcession }).winner).toBe('B');
+  });
+});
+
 describe('a hole', () => {
   test.each([
     ['a pick-up loses', [[null], [9]], 'B'],
