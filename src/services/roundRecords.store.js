@@ -64,6 +64,12 @@ export function createRoundRecords(storage) {
 
   async function writeRound(round) {
     const [key, text] = toStorageEntry(round);
+    // Queued changes are written together, so the in-progress record can lack scores that `round`
+    // has. It is the one read if its removal below is interrupted, so update it first.
+    const inProgressKey = formatKey({ partition: IN_PROGRESS, id: round.id });
+    if (key !== inProgressKey && getKeys(round.id).includes(inProgressKey)) {
+      await storage.setItem(...toStorageEntry({ ...round, status: 'inProgress' }));
+    }
     await storage.setItem(key, text);
     rememberKey(round.id, key);
     const staleKeys = getKeys(round.id).filter((storedKey) => storedKey !== key);

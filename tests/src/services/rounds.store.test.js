@@ -103,6 +103,18 @@ describe('saving', () => {
     },
   );
 
+  test('a kill while finishing keeps the scores that were queued with it', async () => {
+    const { storage, store } = createStore([
+      buildRound({ id: 'live', status: 'inProgress', players: [{}] }),
+    ]);
+    await store.loadRounds();
+    jest.spyOn(storage, 'multiRemove').mockReturnValue(new Promise(() => {}));
+    store.saveRound(liveRound);
+    store.saveRound({ ...liveRound, status: 'finished' });
+    await jest.advanceTimersByTimeAsync(0);
+    expect(await readAfterRelaunch(storage)).toEqual([liveRound]);
+  });
+
   test("a change to a round in progress keeps the identity of a year's list", async () => {
     const { store } = createStore([liveRound, juneRound]);
     const roundList = await store.loadRounds('2027');
