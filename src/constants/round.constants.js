@@ -17,6 +17,7 @@ export const setupPropType = PropTypes.shape({
 
 /** The `sources` of useRoundSetupSources. */
 export const setupSourcesPropType = PropTypes.shape({
+  course: PropTypes.object.isRequired,
   today: PropTypes.string.isRequired,
   teeNames: PropTypes.arrayOf(PropTypes.string).isRequired,
   owner: PropTypes.object.isRequired,

@@ -47,7 +47,8 @@ export const listLengthRows = (round, unit) =>
       kind: 'course',
       label: round.tees.length > 1 ? `${capitalise(unit)}, ${name}` : capitalise(unit),
       cells: mapByHole(holes, (hole) => formatYards(hole.yards)),
-      totals: sumByNine(holes, (hole) => hole.yards ?? 0, formatYards),
+      // NaN blanks any total that would omit a hole with no published length.
+      totals: sumByNine(holes, (hole) => hole.yards ?? NaN, formatYards),
     };
   });
 

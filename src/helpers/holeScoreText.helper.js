@@ -1,11 +1,15 @@
 import { getScoreName } from '../golf/index.js';
-import { formatPoints, joinDetails } from './roundText.helper.js';
-import { formatCount } from './text.helper.js';
+import { describeProgress, formatPoints } from './roundText.helper.js';
+import { formatCount, joinDetails } from './text.helper.js';
 
 export function describeStrokesReceived(strokeCount) {
   if (strokeCount === 0) return 'No shot here';
   return `${strokeCount > 0 ? 'Gets' : 'Gives'} ${formatCount(Math.abs(strokeCount), 'shot')}`;
 }
+
+/** The caption beside a player's stroke dots. */
+export const formatStrokeDotsCaption = (strokeCount) =>
+  strokeCount > 0 ? formatCount(strokeCount, 'shot') : `gives ${-strokeCount}`;
 
 /** What a screen reader announces for a score. */
 export function describeStrokes({ isPlayed, isPickUp, strokes }) {
@@ -33,4 +37,10 @@ export function describeRunningTotals({ holesPlayed, gross, net, points }) {
   if (holesPlayed === 0) return '';
   const strokeTotals = gross === null ? ['NR'] : [String(gross), `net ${net}`];
   return joinDetails([...strokeTotals, formatPoints(points)]);
+}
+
+/** "thru 6" if the running totals omit a hole before `holeIndex`, or else null. */
+export function describePartialTotals(card, holeIndex) {
+  const hasGap = card.holes.slice(0, holeIndex).some((hole) => !hole.isPlayed);
+  return hasGap ? describeProgress(card) : null;
 }

@@ -1,17 +1,16 @@
 import { getHoleFigures } from '../golf/course/courseCard.js';
 import { formatLength } from './length.helper.js';
-
-const joinParts = (parts) => parts.filter(Boolean).join(' · ');
+import { joinDetails } from './text.helper.js';
 
 /** "Hole 7 · Saltings". */
-export const formatHoleTitle = ({ number, name }) => joinParts([`Hole ${number}`, name]);
+export const formatHoleTitle = ({ number, name }) => joinDetails([`Hole ${number}`, name]);
 
 /** "Par 4 · SI 3 · 404 yd". */
 export function formatHoleFigures(hole, teeName, unit) {
   const { par, strokeIndex, yards } = getHoleFigures(hole, teeName);
-  return joinParts([`Par ${par}`, `SI ${strokeIndex}`, yards && formatLength(yards, unit)]);
+  return joinDetails([`Par ${par}`, `SI ${strokeIndex}`, yards && formatLength(yards, unit)]);
 }
 
 /** "Par 72 · 6,428 yd". */
 export const formatTotals = ({ par, yards }, unit) =>
-  joinParts([`Par ${par}`, yards && formatLength(yards, unit)]);
+  joinDetails([`Par ${par}`, yards && formatLength(yards, unit)]);

@@ -86,20 +86,37 @@ function describeCountbacks(round) {
   });
 }
 
+/** "the 7th", "the 7th and 9th", "3 holes". */
+function summariseHoles(holes) {
+  if (holes.length > 2) return `${holes.length} holes`;
+  const ordinals = holes.map((hole) => formatHoleOrdinal(hole.number));
+  return `the ${joinWords(ordinals, 'and')}`;
+}
+
+/** Accounts for the match holes whose outcome does not follow from the scores on the card. */
+function describeConcededHoles(round) {
+  const matchHoles = scoreStoredRound(round).match?.holes ?? [];
+  return [...SIDES, 'both'].flatMap((side) => {
+    const holes = matchHoles.filter((hole) => hole.concededBy === side);
+    if (holes.length === 0) return [];
+    if (side === 'both') return `A half was agreed on ${summariseHoles(holes)}.`;
+    return `${formatSideName(round, side)} conceded ${summariseHoles(holes)}.`;
+  });
+}
+
 function describeNoReturns(round) {
   const pickUps = scoreStoredRound(round).players.flatMap((card) => {
     const holes = card.holes.filter((hole) => hole.isPickUp);
     if (holes.length === 0) return [];
-    const ordinals = holes.map((hole) => formatHoleOrdinal(hole.number));
-    const where = holes.length > 2 ? `${holes.length} holes` : `the ${joinWords(ordinals, 'and')}`;
-    return `${getShortName(round, card.id)} picked up on ${where}`;
+    return `${getShortName(round, card.id)} picked up on ${summariseHoles(holes)}`;
   });
   return pickUps.length > 0 ? [`NR is no return: ${pickUps.join('; ')}.`] : [];
 }
 
-/** Sentences that explain the leaderboard: countbacks, no returns and handicap options. */
+/** Sentences that explain the result: countbacks, conceded holes, no returns and handicap options. */
 export const listResultNotes = (round) => [
   ...describeCountbacks(round),
+  ...describeConcededHoles(round),
   ...describeNoReturns(round),
   ...describeOptions(round),
 ];

@@ -17,9 +17,14 @@ export const hasAnyScore = (round) =>
 export const describeWinningSide = (round, side) =>
   `${formatSideName(round, side)} ${round.players.length > 2 ? 'win' : 'wins'}`;
 
+function describeMatchWin(round, { winner, concededBy, hasPendingHole, text }) {
+  const winningSide = describeWinningSide(round, winner);
+  if (concededBy) return `${winningSide} by concession`;
+  return hasPendingHole ? winningSide : `${winningSide} ${text}`;
+}
+
 function describeMatchStanding(round, match) {
-  if (match.concededBy) return `${describeWinningSide(round, match.winner)} by concession`;
-  if (match.winner) return `${describeWinningSide(round, match.winner)} ${match.text}`;
+  if (match.winner) return describeMatchWin(round, match);
   if (!match.leader) return match.text;
   const leaderName = formatSideName(round, match.leader);
   return match.isDormie ? `Dormie: ${leaderName} ${match.lead} up` : `${leaderName} ${match.text}`;

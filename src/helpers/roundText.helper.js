@@ -19,14 +19,16 @@ export const formatHoleRange = ({ firstHole, lastHole }) =>
 export const joinWords = (words, conjunction = '&') =>
   [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(` ${conjunction} `);
 
-export const joinDetails = (details) => details.filter(Boolean).join(' · ');
-
 /** A gross or net total, where null is a no return. */
 export const formatStrokeTotal = (total) => (total === null ? 'NR' : String(total));
 
 /** The 'gross', 'net' or 'points' `field` of `totals`, or `emptyText` before any hole is played. */
 export const formatTotal = (totals, field, emptyText = '–') =>
   totals.holesPlayed === 0 ? emptyText : formatStrokeTotal(totals[field]);
+
+/** "thru 3", with a no-break space, or null for a card that is empty or complete. */
+export const describeProgress = ({ holesPlayed, isComplete }) =>
+  holesPlayed === 0 || isComplete ? null : `thru\u00a0${holesPlayed}`;
 
 export const formatPoints = (points) => `${points} ${points === 1 ? 'pt' : 'pts'}`;
 

@@ -1,13 +1,8 @@
 import { HOLE_COUNT } from '../../common/limits.js';
 import { FORMAT_NAMES, HOLE_SETS } from '../golf/index.js';
 import { roundToTenth } from '../golf/season/index.js';
-import {
-  formatPoints,
-  formatRoundDate,
-  formatStrokeTotal,
-  joinDetails,
-} from './roundText.helper.js';
-import { capitalise, formatCount } from './text.helper.js';
+import { formatPoints, formatRoundDate, formatStrokeTotal } from './roundText.helper.js';
+import { capitalise, formatCount, joinDetails } from './text.helper.js';
 
 export const NO_FIGURE = '—';
 

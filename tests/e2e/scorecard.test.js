@@ -146,12 +146,25 @@ test('acceptance check 12: a round in progress resumes after a kill with every s
   }
 });
 
+test('a four-ball of bogey golf is scored and finished in 90 taps', async () => {
+  const round = buildRound({ status: 'inProgress', players: FOUR_BALL.map((name) => ({ name })) });
+  const phone = await environment.openPhone({
+    path: `rounds/${round.id}`,
+    storage: buildStorage(round),
+  });
+
+  for (let hole = 1; hole <= 18; hole += 1) {
+    for (const name of FOUR_BALL) await addStroke(phone, name);
+    await phone.getButton(hole < 18 ? 'Next hole' : 'Finish round').click();
+  }
+
+  for (const name of FOUR_BALL) await phone.page.getByLabel(`${name}, gross 90`).waitFor();
+});
+
 test('a picked date is stored as that calendar day west of UTC', async () => {
   const phone = await openNewRound(['Ann Lee'], { timezoneId: 'America/Los_Angeles' });
   await phone.getText('Date').click();
-  const day = phone.page.getByTestId(/^react-native-paper-dates-day-\d+-\d+-15$/).first();
-  await day.dispatchEvent('click');
-  await phone.getButton('Save').click();
+  await phone.getText('15').click();
   await phone.getButton('Start round').click();
   await phone.getText('Hole 1').waitFor();
 
@@ -214,6 +227,10 @@ test('the round screens are accessible on a small phone with large text', async 
     async () => {
       await phone.launch('new-round');
       await getRadio(phone, 'Match play').click();
+    },
+    async () => {
+      await phone.getText('Date').click();
+      await phone.getButton('Previous month').waitFor();
     },
   ];
   for (const runStep of steps) {

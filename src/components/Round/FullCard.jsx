@@ -1,7 +1,12 @@
 import { roundPropType } from '../../constants/round.constants.js';
 import { scoreStoredRound } from '../../golf/index.js';
 import { getShortName } from '../../helpers/playerNames.helper.js';
-import { describeOptions, formatPoints, formatTotal } from '../../helpers/roundText.helper.js';
+import {
+  describeOptions,
+  describeProgress,
+  formatPoints,
+  formatTotal,
+} from '../../helpers/roundText.helper.js';
 import Footnote from '../Footnote.jsx';
 import CardGrids from './CardGrids.jsx';
 import FigureStrip from './FigureStrip.jsx';
@@ -9,8 +14,8 @@ import ScoreLegend from './ScoreLegend.jsx';
 
 function listTotalCaptions(card) {
   if (card.holesPlayed === 0) return [];
-  const captions = [`net ${formatTotal(card, 'net')}`, formatPoints(card.points)];
-  return card.isComplete ? captions : [`thru ${card.holesPlayed}`, ...captions];
+  const net = `net ${formatTotal(card, 'net')}`;
+  return [describeProgress(card), net, formatPoints(card.points)].filter(Boolean);
 }
 
 const FullCard = ({ round, ...gridProps }) => {

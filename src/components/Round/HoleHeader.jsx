@@ -4,7 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { ROUTES } from '../../constants/routes.constants.js';
 import { formatLength } from '../../helpers/length.helper.js';
-import { joinDetails } from '../../helpers/roundText.helper.js';
+import { joinDetails } from '../../helpers/text.helper.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
 import usePreferences from '../../hooks/usePreferences.js';
 import { layoutStyles } from '../../styles/layout.styles.js';

@@ -1,7 +1,12 @@
 import PropTypes from 'prop-types';
 import { roundPropType } from '../../constants/round.constants.js';
 import { listHoleNumbers, scoreStoredRound } from '../../golf/index.js';
-import { describeHoleScore, describeRunningTotals } from '../../helpers/holeScoreText.helper.js';
+import {
+  describeHoleScore,
+  describePartialTotals,
+  describeRunningTotals,
+} from '../../helpers/holeScoreText.helper.js';
+import { getShortName } from '../../helpers/playerNames.helper.js';
 import PlayerScoreCard from './PlayerScoreCard.jsx';
 
 /** A card for each player on the current hole. The first without a score is outlined. */
@@ -16,6 +21,7 @@ const HoleScores = ({ round, onChange, onOpenDialog }) => {
         key={card.id}
         playerId={card.id}
         name={card.name}
+        shortName={getShortName(round, card.id)}
         side={card.side}
         hole={hole.number}
         par={hole.par}
@@ -23,6 +29,7 @@ const HoleScores = ({ round, onChange, onOpenDialog }) => {
         isPlayed={hole.isPlayed}
         strokesReceived={hole.matchStrokes}
         totals={describeRunningTotals(card)}
+        progress={describePartialTotals(card, holeIndex)}
         isNext={card === nextCard}
         onChange={onChange}
         onOpenDialog={onOpenDialog}

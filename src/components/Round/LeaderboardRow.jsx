@@ -2,7 +2,8 @@ import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { LEADERBOARD_COLUMNS } from '../../constants/round.constants.js';
 import { formatPlayingHandicap } from '../../golf/index.js';
-import { formatTotal, joinDetails } from '../../helpers/roundText.helper.js';
+import { describeProgress, formatTotal } from '../../helpers/roundText.helper.js';
+import { joinDetails } from '../../helpers/text.helper.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 import { styles } from '../../styles/round/leaderboard.styles.js';
 import AppText from '../AppText.jsx';
@@ -16,7 +17,7 @@ const describeCard = (card) =>
   joinDetails([
     card.side && `Side ${card.side}`,
     `Plays off ${formatPlayingHandicap(card.playingHandicap)}`,
-    card.holesPlayed > 0 && !card.isComplete && `thru ${card.holesPlayed}`,
+    describeProgress(card),
   ]);
 
 function describeRow(card) {

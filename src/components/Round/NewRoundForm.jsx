@@ -29,12 +29,7 @@ const NewRoundForm = ({ sources }) => {
       <PageScroll contentContainerStyle={styles.content}>
         {!hasStarted && <RoundInProgressNotice />}
         <SetupDateAndHoles setup={setup} today={sources.today} dispatch={dispatch} />
-        <SetupTees
-          round={round}
-          teeNames={sources.teeNames}
-          value={setup.tee}
-          onChange={(tee) => dispatch({ type: 'setFields', changes: { tee } })}
-        />
+        <SetupTees setup={setup} sources={sources} dispatch={dispatch} />
         <SetupFormat round={round} dispatch={dispatch} />
         <SetupPlayers
           setup={setup}

@@ -7,7 +7,7 @@ import { styles } from '../../styles/round/playerScoreCard.styles.js';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
 import SideBadge from './SideBadge.jsx';
-import StrokeDots from './StrokeDots.jsx';
+import StrokesReceived from './StrokesReceived.jsx';
 import StrokeStepper from './StrokeStepper.jsx';
 
 const REGULAR_LAYOUT_MIN_WIDTH = 390;
@@ -19,20 +19,37 @@ function chooseLayout({ width, isNarrow, isLargeText }) {
 
 /** Every prop is a primitive or a stable function, so a score re-renders only its player's card. */
 const PlayerScoreCard = (props) => {
-  const { side, strokesReceived, headline, detail, totals, isNext, ...stepperProps } = props;
+  const {
+    shortName,
+    side,
+    strokesReceived,
+    headline,
+    detail,
+    totals,
+    progress,
+    isNext,
+    ...stepperProps
+  } = props;
   const { name, isPlayed } = props;
   const layout = chooseLayout(useLayoutSize());
   const isStacked = layout === 'stacked';
-  const totalsText = totals ? <AppText variant="smallStrong">{totals}</AppText> : null;
+  const totalsText = totals ? (
+    <AppText variant="smallStrong">
+      {totals}
+      {progress && <AppText variant="caption" color="inkSecondary">{` ${progress}`}</AppText>}
+    </AppText>
+  ) : null;
   return (
     <Card role="group" aria-label={name} style={[styles.card, isNext && styles.next]}>
       <View style={layoutStyles.row}>
         <View style={[layoutStyles.row, layoutStyles.fill]}>
           {side && <SideBadge side={side} />}
           <AppText variant="bodyStrong" numberOfLines={1} style={layoutStyles.shrink}>
-            {name}
+            {shortName}
           </AppText>
-          <StrokeDots count={strokesReceived} />
+          {strokesReceived !== 0 && (
+            <StrokesReceived count={strokesReceived} hasCaption={isStacked || !progress} />
+          )}
         </View>
         {!isStacked && totalsText}
       </View>
@@ -62,11 +79,14 @@ const PlayerScoreCard = (props) => {
 
 PlayerScoreCard.propTypes = {
   name: PropTypes.string.isRequired,
+  shortName: PropTypes.string.isRequired,
   side: PropTypes.string,
   strokesReceived: PropTypes.number.isRequired,
   headline: PropTypes.string.isRequired,
   detail: PropTypes.string.isRequired,
   totals: PropTypes.string.isRequired,
+  /** Beside the name it takes the width that the stroke dots' caption would need. */
+  progress: PropTypes.string,
   isPlayed: PropTypes.bool.isRequired,
   isNext: PropTypes.bool.isRequired,
 };

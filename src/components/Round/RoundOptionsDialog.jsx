@@ -8,8 +8,8 @@ import {
   describeOptions,
   describePlayingHandicap,
   describeTees,
-  joinDetails,
 } from '../../helpers/roundText.helper.js';
+import { joinDetails } from '../../helpers/text.helper.js';
 import ActionButton from '../ActionButton.jsx';
 import AppDialog from '../AppDialog.jsx';
 import AppText from '../AppText.jsx';

@@ -5,12 +5,8 @@ import { ROUTES } from '../../constants/routes.constants.js';
 import { listRoundHoles, sumPar } from '../../golf/index.js';
 import { listResultNotes } from '../../helpers/roundResult.helper.js';
 import { hasAnyScore } from '../../helpers/roundStanding.helper.js';
-import {
-  describeHoles,
-  describeTees,
-  formatRoundDate,
-  joinDetails,
-} from '../../helpers/roundText.helper.js';
+import { describeHoles, describeTees, formatRoundDate } from '../../helpers/roundText.helper.js';
+import { joinDetails } from '../../helpers/text.helper.js';
 import useRoundActions from '../../hooks/round/useRoundActions.js';
 import useRoundPdf from '../../hooks/round/useRoundPdf.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';

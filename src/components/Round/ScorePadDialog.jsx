@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { roundPropType } from '../../constants/round.constants.js';
 import { scoreStoredRound, STROKE_RANGE } from '../../golf/index.js';
 import { describeStrokesReceived } from '../../helpers/holeScoreText.helper.js';
-import { joinDetails } from '../../helpers/roundText.helper.js';
+import { joinDetails } from '../../helpers/text.helper.js';
 import { styles } from '../../styles/round/dialog.styles.js';
 import ActionButton from '../ActionButton.jsx';
 import AppDialog from '../AppDialog.jsx';

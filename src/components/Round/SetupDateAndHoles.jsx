@@ -1,12 +1,11 @@
 import PropTypes from 'prop-types';
-import { lazy, Suspense, useState } from 'react';
+import { useState } from 'react';
 import { setupPropType } from '../../constants/round.constants.js';
 import { describeHoles, formatRoundDate } from '../../helpers/roundText.helper.js';
 import RowCard from '../RowCard.jsx';
 import HolesDialog from './HolesDialog.jsx';
+import RoundDatePicker from './RoundDatePicker.jsx';
 import SetupRow from './SetupRow.jsx';
-
-const RoundDatePicker = lazy(() => import('./RoundDatePicker.jsx'));
 
 const SetupDateAndHoles = ({ setup, today, dispatch }) => {
   const [openPicker, setOpenPicker] = useState(null);
@@ -29,13 +28,12 @@ const SetupDateAndHoles = ({ setup, today, dispatch }) => {
         />
       </RowCard>
       {openPicker === 'date' && (
-        <Suspense>
-          <RoundDatePicker
-            date={setup.date}
-            onChange={(date) => dispatch({ type: 'setFields', changes: { date } })}
-            onDismiss={closePicker}
-          />
-        </Suspense>
+        <RoundDatePicker
+          date={setup.date}
+          today={today}
+          onChange={(date) => dispatch({ type: 'setFields', changes: { date } })}
+          onDismiss={closePicker}
+        />
       )}
       {openPicker === 'holes' && (
         <HolesDialog

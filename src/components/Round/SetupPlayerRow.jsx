@@ -1,11 +1,7 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
-import {
-  describeIndex,
-  describePlayingHandicap,
-  joinDetails,
-} from '../../helpers/roundText.helper.js';
-import { capitalise } from '../../helpers/text.helper.js';
+import { describeIndex, describePlayingHandicap } from '../../helpers/roundText.helper.js';
+import { capitalise, joinDetails } from '../../helpers/text.helper.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 import { styles } from '../../styles/round/newRound.styles.js';

@@ -1,26 +1,35 @@
-import { roundPropType } from '../../constants/round.constants.js';
-import { listRoundHoles, sumBy, sumPar } from '../../golf/index.js';
-import { formatLength } from '../../helpers/length.helper.js';
+import PropTypes from 'prop-types';
+import { setupPropType, setupSourcesPropType } from '../../constants/round.constants.js';
+import { sumHoleFigures } from '../../golf/course/courseCard.js';
+import { listHoleNumbers } from '../../golf/index.js';
+import { formatTotals } from '../../helpers/holeText.helper.js';
 import usePreferences from '../../hooks/usePreferences.js';
 import SectionHeading from '../SectionHeading.jsx';
 import TeePicker from '../TeePicker.jsx';
 
-const SetupTees = ({ round, ...pickerProps }) => {
+const SetupTees = ({ setup, sources, dispatch }) => {
   const { distanceUnit } = usePreferences();
-  const holes = listRoundHoles(round);
-  const yards = sumBy(holes, (hole) => hole.yards ?? 0);
+  const holes = listHoleNumbers(setup).map((number) => sources.course.holes[number - 1]);
   return (
     <>
       <SectionHeading
         title="Tees"
-        detail={`${formatLength(yards, distanceUnit)} · Par ${sumPar(holes)}`}
+        detail={formatTotals(sumHoleFigures(holes, setup.tee), distanceUnit)}
         variant="label"
       />
-      <TeePicker {...pickerProps} />
+      <TeePicker
+        teeNames={sources.teeNames}
+        value={setup.tee}
+        onChange={(tee) => dispatch({ type: 'setFields', changes: { tee } })}
+      />
     </>
   );
 };
 
-SetupTees.propTypes = { round: roundPropType.isRequired };
+SetupTees.propTypes = {
+  setup: setupPropType.isRequired,
+  sources: setupSourcesPropType.isRequired,
+  dispatch: PropTypes.func.isRequired,
+};
 
 export default SetupTees;

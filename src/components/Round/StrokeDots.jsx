@@ -4,7 +4,7 @@ import { describeStrokesReceived } from '../../helpers/holeScoreText.helper.js';
 import { styles } from '../../styles/round/strokeDots.styles.js';
 
 /** A filled dot for each stroke received, or a hollow one for each stroke given back. */
-const StrokeDots = ({ count, size = 8 }) => {
+const StrokeDots = ({ count, size }) => {
   if (count === 0) return null;
   const dotStyle = [styles.dot, count > 0 && styles.filled, { width: size, height: size }];
   return (
@@ -16,6 +16,6 @@ const StrokeDots = ({ count, size = 8 }) => {
   );
 };
 
-StrokeDots.propTypes = { count: PropTypes.number.isRequired, size: PropTypes.number };
+StrokeDots.propTypes = { count: PropTypes.number.isRequired, size: PropTypes.number.isRequired };
 
 export default StrokeDots;

@@ -6,6 +6,7 @@ import {
   listNines,
   listPlayerRows,
 } from '../cardTable.helper.js';
+import { describeProgress } from '../roundText.helper.js';
 import { html } from './markup.helper.js';
 
 const TOTAL_COLUMNS = [
@@ -36,15 +37,19 @@ function renderCell(row, hole) {
   return cell;
 }
 
+const renderPlayerDetails = (card) =>
+  [card.side && `Side ${card.side}`, describeProgress(card)].map(
+    (detail) => detail && html` <span class="player-detail">· ${detail}</span>`,
+  );
+
 function renderRow(row, columns) {
-  const side = row.card?.side && html`<span class="side">· Side ${row.card.side}</span>`;
   const cells = columns.map(({ key, hole }) =>
     hole
       ? html`<td class="hole">${renderCell(row, hole)}</td>`
       : html`<td class="total">${row.totals[key]}</td>`,
   );
   return html`<tr class="row-${row.kind}">
-    <th>${row.label} ${side}</th>
+    <th>${row.label}${row.card && renderPlayerDetails(row.card)}</th>
     ${cells}
   </tr>`;
 }

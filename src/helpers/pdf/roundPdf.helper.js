@@ -7,9 +7,8 @@ import {
   describeIndex,
   describeTees,
   formatRoundDate,
-  joinDetails,
 } from '../roundText.helper.js';
-import { capitalise } from '../text.helper.js';
+import { capitalise, joinDetails } from '../text.helper.js';
 import { html, trustMarkup } from './markup.helper.js';
 import { renderCardTable, renderMark } from './pdfTable.helper.js';
 

@@ -18,7 +18,7 @@ const PAGE_RULES = `
     display: flex;
     flex-direction: column;
     min-height: 730px;
-    padding: 38px 40px 0;
+    padding: 32px 40px 0;
     color: ${colors.ink};
     font: 12px/1.3 Inter, -apple-system, Roboto, sans-serif;
     font-variant-ligatures: none;
@@ -29,14 +29,14 @@ const PAGE_RULES = `
   .legend > span { display: flex; align-items: center; gap: 6px; }
   .legend .mark { width: 16px; height: 16px; margin: 0; }
   .match-key { margin-left: auto; }
-  .notes { margin-top: 6px; }
+  .notes { margin-top: 6px; font-size: 10.5px; }
   .signatures { display: flex; gap: 28px; margin-top: auto; padding-top: 30px; }
   .signature { flex: 0 1 320px; padding-top: 6px; border-top: 1px solid ${colors.ink}; }
   h3 { font-size: 13px; }
   footer { margin-top: 12px; }`;
 
 const HEADER_RULES = `
-  header { display: flex; align-items: center; gap: 16px; margin-bottom: 18px; }
+  header { display: flex; align-items: center; gap: 16px; margin-bottom: 14px; }
   .logo { flex: none; width: 64px; height: 64px; border-radius: 50%; }
   .logo { background: ${colors.accent}; fill: ${colors.sandStrong}; }
   .club { flex: 1; font-size: 14px; }
@@ -55,7 +55,7 @@ const TABLE_RULES = `
   th { width: 164px; padding: 0 8px; font-weight: inherit; line-height: 1.15; text-align: left; }
   table:not(.holes-all) th { width: 300px; }
   td { text-align: center; white-space: nowrap; }
-  tr { height: 23px; color: ${colors.inkSecondary}; }
+  tr { height: 22px; color: ${colors.inkSecondary}; }
   .total { width: 42px; background: ${colors.accentTint}; color: ${colors.ink}; font-weight: 600; }
   table:not(.holes-all) .total { width: 64px; }
   .row-heading { height: 32px; font-weight: 600; }
@@ -66,13 +66,16 @@ const TABLE_RULES = `
   .row-strokes .hole { padding-bottom: 5px; font-size: 13px; }
   .row-points { background: ${colors.background}; }
   .row-match { height: 32px; }
-  .side { font-weight: 400; white-space: nowrap; }`;
+  .player-detail { font-weight: 400; white-space: nowrap; }`;
 
 const DENSE_RULES = `
-  .dense { padding-top: 28px; font-size: 10.5px; }
+  .dense { padding-top: 24px; font-size: 10.5px; }
+  .dense .club { font-size: 11px; }
+  .dense h1.long { font-size: 16px; }
+  .dense .legend, .dense footer { margin-top: 6px; }
   .dense header { margin-bottom: 10px; }
   .dense h3 { font-size: 11px; }
-  .dense tr { height: 16px; }
+  .dense tr { height: 15px; }
   .dense .row-heading, .dense .row-match { height: 24px; }
   .dense .row-strokes .hole { padding: 1px 0 3px; }`;
 

@@ -1,3 +1,4 @@
+import { listLengthRows } from '../../../src/helpers/cardTable.helper.js';
 import { buildRoundHtml, getRoundPdfName } from '../../../src/helpers/pdf/roundPdf.helper.js';
 import { getGridName, getShortName } from '../../../src/helpers/playerNames.helper.js';
 import { describeResult, listResultNotes } from '../../../src/helpers/roundResult.helper.js';
@@ -33,6 +34,12 @@ describe('describeStanding', () => {
     ['AAAAAAAAAA', 'Ann wins 10&8'],
   ])('match %j reads %p', (outcomes, expected) => {
     expect(describeStanding(buildSinglesMatch(outcomes, { status: 'inProgress' }))).toBe(expected);
+  });
+
+  test('a won match has no margin while an earlier hole is pending', () => {
+    const strokeLists = [4, 5].map((strokes) => [undefined, ...Array(10).fill(strokes)]);
+    const round = buildScoredRound('match', strokeLists, { status: 'inProgress' });
+    expect(describeStanding(round)).toBe('Ann wins');
   });
 
   test.each([
@@ -96,7 +103,28 @@ test('the notes name the holes of a countback', () => {
   expect(listResultNotes(round)).toEqual(['Ann is ahead of Ben on countback over holes 10–18.']);
 });
 
+test('the notes account for conceded holes', () => {
+  const round = buildSinglesMatch('HHH', { concededHoles: { 1: 'B', 2: 'both', 3: 'B' } });
+  expect(listResultNotes(round)).toEqual([
+    'Ben conceded the 1st and 3rd.',
+    'A half was agreed on the 2nd.',
+  ]);
+});
+
+test('a length total is blank if one of its holes has no length', () => {
+  const round = buildRound();
+  const [tee] = round.tees;
+  const tees = [{ ...tee, yards: [null, ...tee.yards.slice(1)] }];
+  const [{ totals }] = listLengthRows({ ...round, tees }, 'yards');
+  expect(totals).toEqual({ frontNine: '', backNine: '3110', total: '' });
+});
+
 describe('the PDF', () => {
+  test('marks the totals of an incomplete card', () => {
+    const html = buildRoundHtml(buildScoredRound('stroke', [PARS, PARS.slice(0, 12)]));
+    expect(html).toMatch(/<th>Ben Cole.*thru\s12/);
+  });
+
   test('names the options used', () => {
     const html = buildRoundHtml(
       buildSinglesMatch('A', { course: buildRatedCourse(), options: { isCourseRated: true } }),

@@ -1,8 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createStorageStandIn } from '../../../../dev/standIns/storage.js';
 import { buildClubContent } from '../../../fixtures/clubContent.js';
 import { buildRatedCourse, buildRound } from '../../../fixtures/rounds.js';
 import { fillField } from '../../support/guestScenario.js';
+import { advanceTime } from '../../support/renderApp.jsx';
 import { launchWithRounds, pressControl, readStoredRounds } from '../../support/roundScreens.js';
 
 beforeEach(() => jest.setSystemTime(new Date('2027-06-12T12:00:00Z')));
@@ -29,6 +30,28 @@ test('Start round stores the chosen tee, format and holes', async () => {
   expect(await readStoredRounds(capabilities)).toMatchObject([
     { date: '2027-06-12', tee: 'red', format: 'stroke', holeSet: 'back', startHole: 14 },
   ]);
+});
+
+test.each([
+  [['Friday 11 June 2027'], '2027-06-11'],
+  [['Previous month', 'Monday 31 May 2027'], '2027-05-31'],
+  [['Next month', 'Cancel'], '2027-06-12'],
+  [['Friday 11 June 2027', 'Date', 'Today'], '2027-06-12'],
+])('pressing %j in the date picker stores %s', async (controls, date) => {
+  const capabilities = await openWithPlayers(['Ann']);
+  for (const name of ['Date', ...controls, 'Start round']) await pressControl(name);
+  expect(await readStoredRounds(capabilities)).toMatchObject([{ date }]);
+});
+
+test('a double tap on Start round stores one round', async () => {
+  const capabilities = await openWithPlayers(['Ann']);
+  const button = screen.getByText('Start round');
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+  await advanceTime(10);
+  expect(await readStoredRounds(capabilities)).toHaveLength(1);
 });
 
 test("the owner comes from the profile, cut to a player's name length", async () => {

@@ -55,8 +55,7 @@ describe('entering a score', () => {
   test("a tap re-renders neither another player's card nor the header", async () => {
     await openScorecard(buildLiveRound({ players: [{ strokes: [4] }, { strokes: [4] }] }));
     // A host element receives a new props object each time its parent renders.
-    const readProps = () =>
-      ['Ann Lee', 'Ben Cole', 'Hole 1'].map((text) => screen.getByText(text).props);
+    const readProps = () => ['Ann', 'Ben', 'Hole 1'].map((text) => screen.getByText(text).props);
     const propsBefore = readProps();
     await pressControl('One more, Ann Lee');
     expect(readProps().map((props, index) => props !== propsBefore[index])).toEqual([
@@ -75,6 +74,21 @@ describe('entering a score', () => {
     expect(screen.queryByText('Scores not saved yet')).toBeNull();
     expect(await readOwnerStrokes(capabilities)).toEqual({ 1: 5 });
   });
+});
+
+test.each([
+  [36, '2 shots'],
+  [-10, 'gives 1'],
+])('the stroke dots of index %p are captioned %p', async (handicapIndex, caption) => {
+  await openScorecard(buildLiveRound({ players: [{ handicapIndex, strokes: [4] }] }));
+  expect(screen.getByText(caption, { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('running totals that omit an earlier hole say how many they cover', async () => {
+  await openScorecard(
+    buildLiveRound({ currentHole: 3, players: [{ strokes: [4, undefined, 3] }] }),
+  );
+  expect(screen.getByText('7 · net 7 · 4 pts thru 2')).toBeOnTheScreen();
 });
 
 describe('corrections', () => {
@@ -159,6 +173,13 @@ test("Home's resume card shows scores entered since it was last visible", async 
   await launchWithRounds('', [buildLiveRound({ players: [{}] })]);
   for (const name of ['Resume round', '4, par, Ann Lee', 'Back']) await pressControl(name);
   expect(screen.getByText('2 pts thru 1')).toBeOnTheScreen();
+});
+
+test('a skeleton is shown while the round is read', async () => {
+  const storage = createStorageStandIn();
+  jest.spyOn(storage, 'getAllKeys').mockReturnValue(new Promise(() => {}));
+  await launchWithRounds('rounds/round-1', [], { storage });
+  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test('an unknown round id says so', async () => {
