@@ -36,9 +36,9 @@ for (const { cause, overrides, expectedOutput } of START_FAILURES) {
   });
 }
 
-test('SIGTERM lets a booking in progress finish, then exits with 0', async (t) => {
+test('SIGTERM lets a booking in progress finish, then exits with 0', async () => {
   const event = await publishEvent(cluster);
-  const server = await cluster.startServer(t);
+  const server = await cluster.startServer();
   const guest = await createGuest(server);
   const response = await runContended(cluster, event, {
     sendRequests: () => guest.bookEvent(event),
@@ -52,9 +52,9 @@ test('SIGTERM lets a booking in progress finish, then exits with 0', async (t) =
   assert.equal(await server.waitForExit(), 0);
 });
 
-test('the log of a sign-in holds no code, token or address', async (t) => {
+test('the log of a sign-in holds no code, token or address', async () => {
   const email = 'logged@example.com';
-  const server = await cluster.startServer(t);
+  const server = await cluster.startServer();
   await server.http.post('/auth/code').send({ email }).expect(204);
   const code = await waitForSignInCode(cluster, email);
   const { body } = await server.http.post('/auth/verify').send({ email, code }).expect(200);

@@ -39,10 +39,12 @@ export async function createTestCluster() {
   const db = createDatabase({ databaseUrl, logger: pino({ level: 'error' }) });
   const shared = { ...resources, db, clock: { now: () => new Date() } };
 
-  /** The server is killed when the test of `testContext` ends. */
-  async function startServer(testContext, scriptPath) {
+  const servers = [];
+  const killServers = () => Promise.all(servers.splice(0).map(({ kill }) => kill('SIGKILL')));
+
+  async function startServer(scriptPath) {
     const server = spawnServer({ ...resources.environment, PORT: '0' }, scriptPath);
-    testContext.after(() => server.kill('SIGKILL'));
+    servers.push(server);
     const [, port] = await waitUntil(() => /"port":(\d+)/.exec(server.output.stdout), {
       timeoutMs: START_TIMEOUT_MS,
     });
@@ -51,9 +53,10 @@ export async function createTestCluster() {
   }
 
   async function stop() {
+    await killServers();
     await db.close();
     await dispose();
   }
 
-  return { ...shared, startServer, stop };
+  return { ...shared, startServer, killServers, stop };
 }

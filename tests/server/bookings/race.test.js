@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { after, before, describe, test } from 'node:test';
 import { POOL_SIZE } from '../../../server/src/db/database.js';
 import {
   countConfirmedBookings,
@@ -18,11 +18,8 @@ const cluster = await createTestCluster();
 after(cluster.stop);
 const sessions = await createSessions(cluster, 1000);
 
-const startTwoServers = (testContext, scriptPath) =>
-  Promise.all([
-    cluster.startServer(testContext, scriptPath),
-    cluster.startServer(testContext, scriptPath),
-  ]);
+const startTwoServers = (scriptPath) =>
+  Promise.all([cluster.startServer(scriptPath), cluster.startServer(scriptPath)]);
 
 function countOutcomes(results) {
   const counts = {};
@@ -44,26 +41,34 @@ async function raceForHundredPlaces(servers) {
   return { results, soldCount: await countConfirmedBookings(cluster, event) };
 }
 
-test('1,000 guests racing over two processes buy exactly 100 places, each mailed once', async (t) => {
-  const { results, soldCount } = await raceForHundredPlaces(await startTwoServers(t));
-  const winners = results.filter(({ status }) => status === 201);
-  assert.equal(soldCount, 100);
-  assert.deepEqual(countOutcomes(results), { confirmed: 100, event_full: 900 });
+describe('two server processes', () => {
+  let servers;
+  before(async () => {
+    servers = await startTwoServers();
+  });
+  after(cluster.killServers);
 
-  await waitForEmptyOutbox(cluster);
-  const recipients = cluster.mailbox.messages.flatMap((message) => message.recipients);
-  assert.deepEqual(recipients.sort(), winners.map(({ session }) => session.email).sort());
+  test('1,000 guests racing over two processes buy exactly 100 places, each mailed once', async () => {
+    const { results, soldCount } = await raceForHundredPlaces(servers);
+    const winners = results.filter(({ status }) => status === 201);
+    assert.equal(soldCount, 100);
+    assert.deepEqual(countOutcomes(results), { confirmed: 100, event_full: 900 });
+
+    await waitForEmptyOutbox(cluster);
+    const recipients = cluster.mailbox.messages.flatMap((message) => message.recipients);
+    assert.deepEqual(recipients.sort(), winners.map(({ session }) => session.email).sort());
+  });
+
+  test("a booking in one process invalidates the other's snapshot", async () => {
+    const event = await publishEvent(cluster, { capacity: 2 });
+    const [writer, reader] = servers;
+    assert.equal((await fetchListedEvent(reader, event)).status, 'open');
+    await (await createGuest(writer)).bookEvent(event, 2).expect(201);
+    await waitUntil(async () => (await fetchListedEvent(reader, event)).status === 'full');
+  });
 });
 
-test('control: the same race oversells on servers that have no guard', async (t) => {
-  const { soldCount } = await raceForHundredPlaces(await startTwoServers(t, UNGUARDED_SERVER_PATH));
+test('control: the same race oversells on servers that have no guard', async () => {
+  const { soldCount } = await raceForHundredPlaces(await startTwoServers(UNGUARDED_SERVER_PATH));
   assert.ok(soldCount > 100, `soldCount is ${soldCount}`);
-});
-
-test("a booking in one process invalidates the other's snapshot", async (t) => {
-  const event = await publishEvent(cluster, { capacity: 2 });
-  const [writer, reader] = await startTwoServers(t);
-  assert.equal((await fetchListedEvent(reader, event)).status, 'open');
-  await (await createGuest(writer)).bookEvent(event, 2).expect(201);
-  await waitUntil(async () => (await fetchListedEvent(reader, event)).status === 'full');
 });

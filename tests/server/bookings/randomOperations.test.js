@@ -21,8 +21,12 @@ const events = await Promise.all(
 );
 
 async function findLatestBooking(guest, event) {
-  const { ok, body } = await guest.http.get('/bookings');
-  return ok ? body.find(({ eventId }) => eventId === event.id) : undefined;
+  const { rows } = await service.db.query(
+    `SELECT bookings.id FROM bookings JOIN guests ON guests.id = guest_id
+     WHERE email = $1 AND event_id = $2 ORDER BY sequence_number DESC LIMIT 1`,
+    [guest.email, event.id],
+  );
+  return rows[0];
 }
 
 // Each resolves to an object with the HTTP `status`, or to undefined if it had nothing to act on.

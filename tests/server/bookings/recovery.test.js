@@ -19,8 +19,10 @@ const FAULT_AFTER_RESPONSES = 30;
 
 const cluster = await createTestCluster();
 after(cluster.stop);
+// The test that kills it starts its replacement.
+let server = await cluster.startServer();
 
-const waitForHealthStatus = (server, expectedStatus) =>
+const waitForHealthStatus = (expectedStatus) =>
   waitUntil(async () => (await server.http.get('/health')).status === expectedStatus);
 
 async function prepareRush() {
@@ -31,14 +33,14 @@ async function prepareRush() {
   };
 }
 
-const runRushWithFault = (rush, server, injectFault) =>
+const runRushWithFault = (rush, injectFault) =>
   runRush({
     ...rush,
     servers: [server],
     onProgress: (responseCount) => responseCount === FAULT_AFTER_RESPONSES && injectFault(),
   });
 
-async function assertNothingLost(server, event, results) {
+async function assertNothingLost(event, results) {
   const confirmations = results.filter(({ status }) => status === 201);
   const bookingIds = confirmations.map(({ body }) => body.id);
   assert.equal(await countRows(cluster, 'bookings WHERE id = ANY($1)', [bookingIds]), CAPACITY);
@@ -53,48 +55,44 @@ async function assertNothingLost(server, event, results) {
   }
 }
 
-test('a server killed mid-rush loses no confirmed booking or its mail', async (t) => {
+test('a server killed mid-rush loses no confirmed booking or its mail', async () => {
   const rush = await prepareRush();
-  const server = await cluster.startServer(t);
-  const results = await runRushWithFault(rush, server, () => server.kill('SIGKILL'));
+  const results = await runRushWithFault(rush, () => server.kill('SIGKILL'));
   assert.ok(results.some(({ status }) => status === null));
 
-  const replacement = await cluster.startServer(t);
-  const finalResults = await retryUndecided({ ...rush, servers: [replacement] }, results);
-  await assertNothingLost(replacement, rush.event, finalResults);
+  server = await cluster.startServer();
+  const finalResults = await retryUndecided({ ...rush, servers: [server] }, results);
+  await assertNothingLost(rush.event, finalResults);
 });
 
-test('database connections dropped mid-rush lose nothing, and the process recovers', async (t) => {
+test('database connections dropped mid-rush lose nothing, and the process recovers', async () => {
   const rush = await prepareRush();
-  const server = await cluster.startServer(t);
-  const results = await runRushWithFault(rush, server, cluster.database.terminateConnections);
+  const results = await runRushWithFault(rush, cluster.database.terminateConnections);
   assert.deepEqual(
     results.filter(({ status }) => ![201, 409, 503].includes(status)),
     [],
   );
 
-  await waitForHealthStatus(server, 200);
+  await waitForHealthStatus(200);
   const finalResults = await retryUndecided({ ...rush, servers: [server] }, results);
-  await assertNothingLost(server, rush.event, finalResults);
+  await assertNothingLost(rush.event, finalResults);
 });
 
-test('bookings made while the mail server is down are mailed when it returns', async (t) => {
+test('bookings made while the mail server is down are mailed when it returns', async () => {
   const rush = await prepareRush();
-  const server = await cluster.startServer(t);
   const results = await cluster.runWithMailboxDown(async () => {
     const rushResults = await runRush({ ...rush, servers: [server] });
     await waitUntil(() => countRows(cluster, 'outbox WHERE last_error IS NOT NULL'));
     return rushResults;
   });
-  await assertNothingLost(server, rush.event, results);
+  await assertNothingLost(rush.event, results);
 });
 
-test('the service responds 503 while the database is away, then books again', async (t) => {
+test('the service responds 503 while the database is away, then books again', async () => {
   const event = await publishEvent(cluster);
-  const server = await cluster.startServer(t);
   const guest = await createGuest(server);
   await cluster.database.runWhileUnavailable(async () => {
-    await waitForHealthStatus(server, 503);
+    await waitForHealthStatus(503);
     assertProblem(await server.http.get('/events'), 503, 'service_unavailable');
     assertProblem(await guest.bookEvent(event), 503, 'service_unavailable');
     const codeResponse = await server.http.post('/auth/code').send({ email: guest.email });
