@@ -31,7 +31,7 @@ const AppDialog = ({ title, onDismiss, children }) => (
 
 AppDialog.propTypes = {
   title: PropTypes.string.isRequired,
-  onDismiss: PropTypes.func.isRequired,
+  onDismiss: PropTypes.func,
   children: PropTypes.node.isRequired,
 };
 

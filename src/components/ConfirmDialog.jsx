@@ -5,6 +5,7 @@ import ActionButton from './ActionButton.jsx';
 import AppDialog from './AppDialog.jsx';
 import AppText from './AppText.jsx';
 
+/** While `isBusy` it cannot be dismissed, because the confirmed action would still go ahead. */
 const ConfirmDialog = ({
   title,
   message,
@@ -16,12 +17,12 @@ const ConfirmDialog = ({
   onDismiss,
   children,
 }) => (
-  <AppDialog title={title} onDismiss={onDismiss}>
+  <AppDialog title={title} onDismiss={isBusy ? undefined : onDismiss}>
     <AppText color="inkSecondary">{message}</AppText>
     {children}
     <View style={styles.actions}>
       <ActionButton label={confirmLabel} mode={confirmMode} isBusy={isBusy} onPress={onConfirm} />
-      <ActionButton label={dismissLabel} mode="secondary" onPress={onDismiss} />
+      <ActionButton label={dismissLabel} mode="secondary" disabled={isBusy} onPress={onDismiss} />
     </View>
   </AppDialog>
 );

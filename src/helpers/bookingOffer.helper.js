@@ -32,15 +32,27 @@ export function getBookingOffer(event, choice, now) {
 export const formatOfferAction = ({ isWaitingList, partySize }) =>
   isWaitingList ? 'Join waiting list' : `Book ${formatCount(partySize, 'place')}`;
 
+const FINAL_BOOKING_NOTICE = {
+  icon: 'clock-outline',
+  title: 'Bookings are now final',
+  message: 'The cancellation deadline has passed.',
+};
+
+const isCancellationOpen = (event, now) => now < Date.parse(event.cancelCutoff);
+
+/** Notice props to show beside the Book button when `offer` could not be undone, or else null. */
+export const describeOfferWarning = (event, offer, now) =>
+  offer && !isCancellationOpen(event, now) ? FINAL_BOOKING_NOTICE : null;
+
 /** The deadline that a guest should know before accepting `offer`. */
 export function formatOfferTerms(event, offer, now) {
   if (offer.isWaitingList) {
     const cutoff = formatClubDayAndTime(getWaitingListCutoff(event));
     return `If there's room for your whole party by ${cutoff}, the club books you in and e-mails you.`;
   }
-  return now < Date.parse(event.cancelCutoff)
+  return isCancellationOpen(event, now)
     ? `You can cancel until ${formatClubDayAndTime(event.cancelCutoff)}.`
-    : "The cancellation deadline has passed, so you won't be able to cancel in the app.";
+    : "You won't be able to cancel in the app.";
 }
 
 /** Notice props that explain why `event` has no offer. */

@@ -3,7 +3,11 @@ import PropTypes from 'prop-types';
 import { bookingPropType, eventPropType } from '../../constants/eventPropTypes.constants.js';
 import { ROUTES } from '../../constants/routes.constants.js';
 import { describeBookingStatus } from '../../helpers/booking.helper.js';
-import { describeUnavailability, formatOfferAction } from '../../helpers/bookingOffer.helper.js';
+import {
+  describeOfferWarning,
+  describeUnavailability,
+  formatOfferAction,
+} from '../../helpers/bookingOffer.helper.js';
 import { ATTEMPT_NOTICES } from '../../helpers/refusal.helper.js';
 import useIsOnline from '../../hooks/useIsOnline.js';
 import SummaryBar from './SummaryBar.jsx';
@@ -53,7 +57,9 @@ const BookingBar = ({ event, booking, form, now }) => {
   const summary = { title: event.priceText, caption: `Party of ${partySize}` };
   return (
     <SummaryBar
-      notice={refusalNotice ?? ATTEMPT_NOTICES[attempt?.status]}
+      notice={
+        refusalNotice ?? ATTEMPT_NOTICES[attempt?.status] ?? describeOfferWarning(event, offer, now)
+      }
       summary={isOnline ? summary : OFFLINE_SUMMARY}
       action={{ ...action, isBusy, disabled: !isOnline }}
     />

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
 import { ServiceError } from '../../../../src/services/serviceError.js';
 import { buildEvent, formatHoursFrom } from '../../../fixtures/clubContent.js';
 import {
@@ -110,6 +111,32 @@ test('a cancellation that gets no answer is reported', async () => {
   await pressText('Cancel booking');
   await pressText('Yes, cancel booking');
   expect(screen.getByText("The club didn't answer")).toBeOnTheScreen();
+});
+
+test('"Keep booking" is disabled while the cancellation is in flight', async () => {
+  const { scenario } = await openBooking();
+  scenario.delayReplies('cancelBooking', 500);
+  await pressText('Cancel booking');
+  await pressText('Yes, cancel booking');
+  expect(screen.getByText('Keep booking')).toBeDisabled();
+  await advanceTime(500);
+});
+
+test("Android's back button closes the dialog and stays on the booking", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  await openBooking();
+  await pressText('Cancel booking');
+  // Android calls the newest listener first, and stops at one that returns true.
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await act(async () => expect(handleBackPress()).toBe(true));
+  expect(screen.queryByText('Cancel this booking?')).toBeNull();
+});
+
+test('a double tap on Add to calendar opens one form', async () => {
+  const { calendar } = (await openBooking()).scenario.capabilities;
+  fireEvent.press(screen.getByText('Add to calendar'));
+  await pressText('Add to calendar');
+  expect(calendar.addEvent).toHaveBeenCalledTimes(1);
 });
 
 test('Cancel is hidden after cancelCutoff', async () => {

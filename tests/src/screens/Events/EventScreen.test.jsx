@@ -49,6 +49,11 @@ test('offline, Book is disabled and explained', async () => {
   expect(screen.getAllByText("You're offline")).not.toHaveLength(0);
 });
 
+test('after cancelCutoff, the Book button warns that the booking is final', async () => {
+  await openEvent({ cancelCutoff: formatHoursFrom(NOW, -1) });
+  expect(screen.getByText('Bookings are now final')).toBeOnTheScreen();
+});
+
 test.each([
   [{ placesLeft: 0 }, 'This event is now full', 'Join waiting list'],
   [{ placesLeft: 1 }, 'Only 1 place left', 'Book 1 place'],
