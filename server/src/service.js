@@ -10,6 +10,7 @@ import { migrateDatabase } from './db/migrate.js';
 import { closeServer } from './http/closeServer.js';
 import { createMailer } from './mail/mailer.js';
 import { startMailWorker } from './mail/mailWorker.js';
+import { startMediaCleanup } from './media/mediaCleanup.js';
 import { SettingsError } from './settings.js';
 
 const STATEMENT_TIMEOUT_MS = 10_000;
@@ -52,7 +53,7 @@ function startBackgroundLoops(dependencies) {
     runTask: () => deleteExpiredSignInData(db, clock.now()),
     logger,
   });
-  return [mailWorker, waitingListSweep, signInCleanup];
+  return [mailWorker, waitingListSweep, signInCleanup, startMediaCleanup(dependencies)];
 }
 
 /** Migrates the database, then serves HTTP and sends mail until `stop` is called. */

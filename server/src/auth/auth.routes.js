@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { parseInput } from '../http/parseInput.js';
+import { parseJsonBody } from '../http/parseInput.js';
 import { deleteSession } from './auth.queries.js';
 import { codeRequestSchema, codeVerificationSchema } from './auth.schema.js';
 import { readTokenHash, startSession } from './sessions.service.js';
@@ -10,13 +10,13 @@ export function createAuthRouter(dependencies) {
   const router = Router();
 
   router.post('/auth/code', async (request, response) => {
-    const { email } = parseInput(codeRequestSchema, request.body);
+    const { email } = parseJsonBody(codeRequestSchema, request);
     await signInCodes.sendCode({ email, ipAddress: request.ip });
     response.status(204).end();
   });
 
   router.post('/auth/verify', async (request, response) => {
-    const { email, code } = parseInput(codeVerificationSchema, request.body);
+    const { email, code } = parseJsonBody(codeVerificationSchema, request);
     await signInCodes.verifyCode({ email, code });
     response.json({ token: await startSession(dependencies, email) });
   });

@@ -2,7 +2,7 @@ import compression from 'compression';
 import { Router } from 'express';
 import { authenticateGuest, readTokenHash } from '../auth/sessions.service.js';
 import { eventParamsSchema } from '../events/events.schema.js';
-import { parseInput } from '../http/parseInput.js';
+import { parseInput, parseJsonBody } from '../http/parseInput.js';
 import { presentBooking } from './bookings.presenter.js';
 import {
   bookingChangeSchema,
@@ -17,7 +17,7 @@ function parseBookingRequest(request) {
   return {
     eventId: parseInput(eventParamsSchema, request.params).id,
     idempotencyKey: parseInput(bookingHeadersSchema, request.headers)['idempotency-key'],
-    ...parseInput(bookingRequestSchema, request.body),
+    ...parseJsonBody(bookingRequestSchema, request),
   };
 }
 
@@ -57,7 +57,7 @@ export function createBookingsRouter(dependencies) {
 
   router.patch('/bookings/:id', invalidateEvents, async (request, response) => {
     const target = await readTarget(request);
-    const changes = parseInput(bookingChangeSchema, request.body);
+    const changes = parseJsonBody(bookingChangeSchema, request);
     const now = clock.now();
     response.json(presentBooking(await changeBooking(db, target, changes, now), now));
   });

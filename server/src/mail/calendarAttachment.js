@@ -4,7 +4,8 @@ import { formatCount } from '../formatCount.js';
 const REMINDER_SECONDS = 2 * 3600;
 
 const ACTIONS = {
-  save: { method: 'REQUEST', status: 'CONFIRMED' },
+  // STATUS is optional, and ical-generator would write it after the alarm, which RFC 5545 forbids.
+  save: { method: 'REQUEST', status: null },
   remove: { method: 'CANCEL', status: 'CANCELLED' },
 };
 

@@ -1,6 +1,6 @@
 import { Router } from 'express';
 import { authenticateGuest } from '../auth/sessions.service.js';
-import { parseInput } from '../http/parseInput.js';
+import { parseJsonBody } from '../http/parseInput.js';
 import { profileUpdateSchema } from './profile.schema.js';
 import { changeProfile, deleteAccount, getProfile } from './profile.service.js';
 
@@ -15,7 +15,7 @@ export function createProfileRouter(dependencies) {
 
   router.put('/profile', async (request, response) => {
     const guestId = await authenticateGuest(dependencies, request);
-    const changes = parseInput(profileUpdateSchema, request.body);
+    const changes = parseJsonBody(profileUpdateSchema, request);
     response.json(await changeProfile(db, guestId, changes));
   });
 

@@ -35,6 +35,7 @@ const INVALID_REQUESTS = [
   ['patch', BOOKING_PATH, { note: '\0' }, 'note'],
   ['put', '/profile', { name: 'a\0b' }, 'name'],
   ['put', '/profile', { phone: 'call me' }, 'phone'],
+  ['put', '/profile', { phone: '-----' }, 'phone'],
   ['put', '/profile', { notifyEvents: 'yes' }, 'notifyEvents'],
   ['post', '/auth/code', { email: 'a\0@example.com' }, 'email'],
   ['post', '/auth/code', { email: 'a@example.com\r\nBcc: b@example.com' }, 'email'],
@@ -49,6 +50,12 @@ for (const [method, path, body, field] of INVALID_REQUESTS) {
     assert.equal(response.body.errors[0].field, field);
   });
 }
+
+test('a body sent without the JSON content type is told so', async () => {
+  const response = await service.http.post('/auth/code').type('form').send('{"email":"a@b.co"}');
+  assertProblem(response, 422, 'invalid_input');
+  assert.match(response.body.detail, /Content-Type: application\/json/);
+});
 
 test('an over-long Idempotency-Key is named', async () => {
   const response = await guest.bookEvent(event).set('Idempotency-Key', 'k'.repeat(256));

@@ -59,6 +59,11 @@ test('the .ics carries a reminder', async () => {
   assert.equal(readCalendar((await setUpBooking()).confirmation).TRIGGER, '-PT2H');
 });
 
+test('no event property follows the reminder in the .ics', async () => {
+  const { attachments } = (await setUpBooking()).confirmation;
+  assert.match(attachments.at(-1).content.toString(), /END:VALARM\r\nEND:VEVENT/);
+});
+
 test('a change, a move and a cancellation update the same calendar entry', async () => {
   const { event, guest, booking } = await setUpBooking();
   await guest.changeBooking(booking, { partySize: 1 }).expect(200);

@@ -59,6 +59,19 @@ for (const [handicapIndex, expectedStatus] of [
   });
 }
 
+for (const [phone, expected] of [
+  ['(+44) 1632 960123', '(+44) 1632 960123'],
+  ['+44 (0)1632 960123', '+44 (0)1632 960123'],
+  ['\u202D01632\u2011960123\u202C', '01632-960123'],
+  ['', null],
+]) {
+  test(`a phone number is stored as ${expected}`, async () => {
+    const guest = await createGuest(service);
+    const { body } = await guest.http.put('/profile').send({ phone }).expect(200);
+    assert.equal(body.phone, expected);
+  });
+}
+
 test('a profile response may not be cached', async () => {
   const guest = await createGuest(service);
   await guest.http.get('/profile').expect('Cache-Control', 'no-store');
