@@ -6,6 +6,7 @@ export {
   getParAverages,
   getScoreDistribution,
 } from './holeFigures.js';
+export { filterHomeCards } from './homeCourse.js';
 export { getMatchRecord } from './matchRecord.js';
 export { compareNines, compareSeasons, getForm, summariseSeason } from './roundFigures.js';
 export { describeMatch, toSeasonCards } from './seasonCard.js';

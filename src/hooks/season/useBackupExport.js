@@ -1,5 +1,5 @@
-import dayjs from 'dayjs';
 import { serialiseBackup } from '../../services/backup.schema.js';
+import useClubToday from '../round/useClubToday.js';
 import useRounds from '../round/useRounds.js';
 import useCapabilities from '../useCapabilities.js';
 import useFileExport from './useFileExport.js';
@@ -7,9 +7,10 @@ import useFileExport from './useFileExport.js';
 /** A backup holds every readable round, including those in progress. */
 const useBackupExport = () => {
   const { clock } = useCapabilities();
+  const today = useClubToday();
   const { rounds, ...status } = useRounds();
   const fileExport = useFileExport(() => ({
-    name: `marram-rounds-${dayjs(clock.now()).format('YYYY-MM-DD')}.json`,
+    name: `marram-rounds-${today}.json`,
     mimeType: 'application/json',
     text: serialiseBackup(rounds, clock.now()),
   }));

@@ -1,10 +1,7 @@
-import dayjs from 'dayjs';
-import useNow from '../useNow.js';
+import { getSeasonYear } from '../../golf/index.js';
+import useClubToday from '../round/useClubToday.js';
 
-// useNow also updates on each return to the app, which is how a new year is normally noticed.
-const UPDATE_INTERVAL_MS = 3_600_000;
-
-/** The calendar year on this phone. */
-const useCurrentYear = () => dayjs(useNow(UPDATE_INTERVAL_MS)).year();
+/** The season of a round started now. */
+const useCurrentYear = () => getSeasonYear({ date: useClubToday() });
 
 export default useCurrentYear;

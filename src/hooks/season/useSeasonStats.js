@@ -12,6 +12,7 @@ import {
 } from '../../golf/season/index.js';
 import useRoundYears from '../round/useRoundYears.js';
 import useCurrentYear from './useCurrentYear.js';
+import useHomeCards from './useHomeCards.js';
 import useSeasonCards from './useSeasonCards.js';
 
 /** Every figure of a season, which is compared with the latest earlier year that has a round. */
@@ -23,6 +24,7 @@ const useSeasonStats = (requestedYear) => {
   const previousYear = years.find((storedYear) => storedYear < year) ?? year - 1;
   const { cards, isLoading, ...status } = useSeasonCards(year);
   const { cards: previousCards, isLoading: isPreviousLoading } = useSeasonCards(previousYear);
+  const homeCards = useHomeCards(cards);
 
   const stats = useMemo(
     () => ({
@@ -32,11 +34,12 @@ const useSeasonStats = (requestedYear) => {
       distribution: getScoreDistribution(cards),
       parAverages: getParAverages(cards),
       nines: compareNines(cards),
-      holeAverages: getHoleAverages(cards),
-      eclectic: getEclectic(cards),
+      holeAverages: getHoleAverages(homeCards),
+      eclectic: getEclectic(homeCards),
+      awayRoundCount: cards.length - homeCards.length,
       matchRecord: getMatchRecord(cards),
     }),
-    [cards, previousCards],
+    [cards, homeCards, previousCards],
   );
   return { year, previousYear, stats, isLoading: isLoading || isPreviousLoading, ...status };
 };

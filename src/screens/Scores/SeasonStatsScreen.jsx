@@ -14,6 +14,7 @@ import PendingSection from '../../components/Season/PendingSection.jsx';
 import RoundsGate from '../../components/Season/RoundsGate.jsx';
 import ScoringSection from '../../components/Season/ScoringSection.jsx';
 import TopBar from '../../components/TopBar.jsx';
+import { formatCount } from '../../helpers/text.helper.js';
 import useSeasonStats from '../../hooks/season/useSeasonStats.js';
 
 const SeasonStatsScreen = () => {
@@ -37,6 +38,12 @@ const SeasonStatsScreen = () => {
           {stats.nines && <NinesSection nines={stats.nines} />}
           {stats.holeAverages && <HolesSection holeAverages={stats.holeAverages} />}
           {stats.eclectic && <EclecticSection eclectic={stats.eclectic} />}
+          {stats.awayRoundCount > 0 && (
+            <Footnote>
+              Hole by hole and the eclectic leave out {formatCount(stats.awayRoundCount, 'round')}{' '}
+              played at another club.
+            </Footnote>
+          )}
           {stats.matchRecord && <MatchRecordSection matchRecord={stats.matchRecord} />}
           <PendingSection stats={stats} />
           <Footnote>

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { buildRound, buildStrokes, PARS } from '../../../fixtures/rounds.js';
-import { buildDailyRounds, SMALL_SEASON } from '../../../fixtures/season.js';
+import { buildAwayRound, buildDailyRounds, SMALL_SEASON } from '../../../fixtures/season.js';
 import { launchWithRounds } from '../../support/roundScreens.js';
 
 test('shows each figure with the rounds that it rests on', async () => {
@@ -59,4 +59,22 @@ test('a link with a malformed year opens the current season', async () => {
   await launchWithRounds('seasons/latest');
 
   expect(screen.getByText('Season 2027')).toBeOnTheScreen();
+});
+
+describe('with a round from another club', () => {
+  const rounds = [...SMALL_SEASON, buildAwayRound('2027-07-01', Array(18).fill(2))];
+
+  test('leaves it out of the hole averages and the eclectic, and says so', async () => {
+    await launchWithRounds('seasons/2027', rounds);
+
+    expect(screen.getByLabelText('Hole 5: +2.0, 7 rounds')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Best on hole 9: 3')).toBeOnTheScreen();
+    expect(screen.getByText(/leave out 1 round played at another club/)).toBeOnTheScreen();
+  });
+
+  test("counts it among the season's bests", async () => {
+    await launchWithRounds('seasons/2027', rounds);
+
+    expect(screen.getByText('1 Jul · from 8 rounds')).toBeOnTheScreen();
+  });
 });
