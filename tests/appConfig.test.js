@@ -1,4 +1,5 @@
 import assert from 'node:assert/strict';
+import { readFile } from 'node:fs/promises';
 import { test } from 'node:test';
 import createAppConfig from '../app.config.js';
 
@@ -12,4 +13,9 @@ for (const serviceUrl of ['', 'club.example', 'http://club.example']) {
 test("a build embeds the service's address without a trailing slash", () => {
   process.env.CLUB_SERVICE_URL = 'https://club.example/';
   assert.equal(createAppConfig({ config: {} }).extra.serviceUrl, 'https://club.example');
+});
+
+test("iOS has the usage text that the share sheet's Save Image requires", async () => {
+  const { expo } = JSON.parse(await readFile(new URL('../app.json', import.meta.url)));
+  assert.match(expo.ios.infoPlist.NSPhotoLibraryAddUsageDescription, /saves the photo/);
 });
