@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createObservable } from '../helpers/observable.helper.js';
 
 export function createNetwork(serviceUrl) {
@@ -14,6 +15,11 @@ export function createNetwork(serviceUrl) {
   const isOnline = createObservable(true);
   NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
     isOnline.setValue(isConnected === null || (isConnected && isInternetReachable !== false));
+  });
+
+  // A suspended app misses connectivity events, and a probe cut off by the suspension reads as offline.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') NetInfo.refresh();
   });
 
   return {

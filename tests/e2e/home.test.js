@@ -65,6 +65,21 @@ test('a broken picture shows a drawing of the same size', async () => {
   assert.deepEqual(await phone.getText('Twilight golf').boundingBox(), expectedBox);
 });
 
+test('a picture that failed while online loads after the next reconnection', async () => {
+  const phone = await openPhoneWithCache();
+  await phone.context.route('**/media/**', (route) => route.abort());
+  await phone.launch();
+  await waitForPicture(phone.page, '/illustrations/dusk');
+  await phone.setNetwork('offline');
+  await phone.getText("You're offline").waitFor();
+
+  await phone.context.unroute('**/media/**');
+  await phone.setNetwork('online');
+  await phone.getText("You're offline").waitFor({ state: 'detached' });
+
+  assert.match(await waitForPicture(phone.page, '/media/'), /\?w=400$/);
+});
+
 for (const networkMode of ['offline', 'badGateway', 'captivePortal']) {
   test(`network mode ${networkMode} leaves the stored promotions and pictures in place`, async () => {
     const phone = await openPhoneWithCache();

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createNetwork } from '../../../src/device/network.js';
 
 jest.mock('@react-native-community/netinfo', () => ({
   configure: jest.fn(),
   addEventListener: jest.fn(),
+  refresh: jest.fn(),
 }));
 
 afterEach(() => jest.clearAllMocks());
@@ -31,3 +33,11 @@ test.each([
     expect(network.isOnline()).toBe(expected);
   },
 );
+
+test('connectivity is checked again on return from the background', () => {
+  createNetwork('https://club.example');
+  const [, listener] = AppState.addEventListener.mock.lastCall;
+  listener('background');
+  listener('active');
+  expect(NetInfo.refresh).toHaveBeenCalledTimes(1);
+});
