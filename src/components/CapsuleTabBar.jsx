@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { styles } from '../styles/capsuleTabBar.styles.js';
 import { spacing } from '../theme/index.js';
 import AppText from './AppText.jsx';
@@ -9,8 +9,18 @@ import Touchable from './Touchable.jsx';
 // Five labels must fit one row. iOS shows a label enlarged on a long press, as its own tab bar does.
 const MAX_TEXT_SCALE = 1.1;
 
+// iOS has no trait for `tablist` or `tab`; VoiceOver says "tab" for the children of a `tabbar`.
+const BAR_ROLE_PROPS = Platform.select({
+  ios: { accessibilityRole: 'tabbar' },
+  default: { role: 'tablist' },
+});
+
 const CapsuleTabBar = ({ state, descriptors, navigation, insets }) => (
-  <View role="tablist" style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}>
+  <View
+    {...BAR_ROLE_PROPS}
+    collapsable={false}
+    style={[styles.bar, { bottom: Math.max(insets.bottom, spacing.md) }]}
+  >
     {state.routes.map((route, index) => {
       const { title, icon, activeIcon } = descriptors[route.key].options;
       const isActive = index === state.index;

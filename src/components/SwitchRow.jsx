@@ -8,7 +8,8 @@ const SwitchRow = ({ title, value, onChange, ...rowProps }) => (
   <Pressable accessible={false} tabIndex={-1} onPress={() => onChange(!value)}>
     <DetailRow title={title} {...rowProps}>
       <Pressable accessible={false} tabIndex={-1}>
-        <Switch aria-label={title} value={value} onValueChange={onChange} />
+        {/* Switch does not map `aria-label` to the native label, as View and Text do. */}
+        <Switch accessibilityLabel={title} value={value} onValueChange={onChange} />
       </Pressable>
     </DetailRow>
   </Pressable>

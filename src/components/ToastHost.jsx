@@ -33,12 +33,14 @@ const ToastHost = ({ toast }) => {
     AccessibilityInfo.announceForAccessibility(toast.text);
   }, [toast]);
   return (
-    <ToastManager
-      config={TOAST_CONFIG}
-      useModal={false}
-      showProgressBar={false}
-      topOffset={insets.top + spacing.xxxl + spacing.md}
-    />
+    <View style={styles.overlay}>
+      <ToastManager
+        config={TOAST_CONFIG}
+        useModal={false}
+        showProgressBar={false}
+        topOffset={insets.top + spacing.xxxl + spacing.md}
+      />
+    </View>
   );
 };
 

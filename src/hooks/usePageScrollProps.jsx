@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { styles } from '../styles/page.styles.js';
@@ -9,6 +10,15 @@ import { colors, sizes, spacing } from '../theme/index.js';
  */
 const usePageScrollProps = ({ endsAt = 'screenEdge', query } = {}) => {
   const insets = useSafeAreaInsets();
+  // Not `query.isRefreshing`: after a tap on Retry, iOS would push the page down to show the spinner.
+  const [isPulled, setIsPulled] = useState(false);
+
+  async function handlePull() {
+    setIsPulled(true);
+    await query.refresh();
+    setIsPulled(false);
+  }
+
   const clearances = {
     tabBar: insets.bottom + sizes.tabBar + spacing.lg,
     screenEdge: insets.bottom,
@@ -19,8 +29,8 @@ const usePageScrollProps = ({ endsAt = 'screenEdge', query } = {}) => {
     contentContainerStyle: [styles.content, { paddingBottom: clearances[endsAt] + spacing.lg }],
     refreshControl: query && (
       <RefreshControl
-        refreshing={query.isRefreshing}
-        onRefresh={query.refresh}
+        refreshing={isPulled}
+        onRefresh={handlePull}
         tintColor={colors.accent}
         colors={[colors.accent]}
       />

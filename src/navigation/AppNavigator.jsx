@@ -4,6 +4,7 @@ import CrashBoundary from '../components/CrashBoundary.jsx';
 import TopBar from '../components/TopBar.jsx';
 import { ROUTES } from '../constants/routes.constants.js';
 import useContentPrefetch from '../hooks/useContentPrefetch.js';
+import useIsMotionReduced from '../hooks/useIsMotionReduced.js';
 import HoleGuideScreen from '../screens/Course/HoleGuideScreen.jsx';
 import ProTipsScreen from '../screens/Course/ProTipsScreen.jsx';
 import MenuScreen from '../screens/Dining/MenuScreen.jsx';
@@ -34,9 +35,13 @@ const renderScreenLayout = ({ children }) => (
 // `getId` gives each record its own screen, so a link never inherits another record's input.
 const AppNavigator = () => {
   useContentPrefetch();
+  const animation = useIsMotionReduced() ? 'fade' : 'default';
   return (
     <NavigationContainer theme={navigatorTheme} linking={deepLinks}>
-      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false, animation }}
+        screenLayout={renderScreenLayout}
+      >
         <Stack.Screen name={ROUTES.TABS} component={MainTabs} />
         <Stack.Screen name={ROUTES.PROMOTION} getComponent={() => PromotionScreen} />
         <Stack.Screen name={ROUTES.CLUB} getComponent={() => ClubScreen} />

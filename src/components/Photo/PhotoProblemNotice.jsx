@@ -26,8 +26,15 @@ const FAILURES = {
 
 const PhotoProblemNotice = ({ problem }) => {
   const { openSettings } = useSystemLinks();
-  if (DENIALS[problem])
-    return <Notice {...DENIALS[problem]} action={{ label: 'Settings', onPress: openSettings }} />;
+  if (DENIALS[problem]) {
+    return (
+      <Notice
+        {...DENIALS[problem]}
+        isAnnounced
+        action={{ label: 'Settings', onPress: openSettings }}
+      />
+    );
+  }
   return <Notice tone="danger" icon="alert-circle-outline" {...FAILURES[problem]} />;
 };
 
