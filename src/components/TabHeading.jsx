@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { layoutStyles } from '../styles/layout.styles.js';
 import { styles } from '../styles/page.styles.js';
 import AppText from './AppText.jsx';
+import PageTitle from './PageTitle.jsx';
 
 /** The large title of a tab, with `children` as its action. */
 const TabHeading = ({ eyebrow, title, children }) => (
@@ -11,9 +12,7 @@ const TabHeading = ({ eyebrow, title, children }) => (
       <AppText variant="label" color="inkMuted">
         {eyebrow}
       </AppText>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <PageTitle title={title} />
     </View>
     {children}
   </View>

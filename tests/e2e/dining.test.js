@@ -43,7 +43,9 @@ test('an open restaurant leads to its menu, with the updated date', async () => 
 
 test('the vegetarian filter keeps vegan dishes and drops untagged ones', async () => {
   const phone = await environment.openPhone({ path: 'dining/bar' });
+  await phone.getText('Drinks 8').waitFor();
   await phone.page.getByRole('checkbox', { name: 'Vegetarian' }).click();
+  await phone.getText('Mains 2').waitFor({ state: 'detached' });
   assert.deepEqual(await listDishNames(phone), ['Leek soup', 'Mains 1']);
 });
 
@@ -51,12 +53,13 @@ test('a search with no match offers to show every dish', async () => {
   const phone = await environment.openPhone({ path: 'dining/bar' });
   await phone.page.getByLabel('Search the menu').fill('lobster');
   await phone.getButton('Show all dishes').click();
-  await phone.getText('Leek soup').waitFor();
+  await phone.getText('Drinks 8').waitFor();
   assert.equal((await listDishNames(phone)).length, 25);
 });
 
 test('the section bar scrolls a section to just under itself', async () => {
   const { page } = await environment.openPhone({ path: 'dining/bar' });
+  await page.getByText('Drinks 8').waitFor();
   const tab = page.getByRole('tab', { name: 'Desserts' });
   await tab.click();
   const tabBox = await tab.boundingBox();
@@ -74,5 +77,6 @@ test('menus and pictures that were never opened are available offline', async ()
   await phone.launch('dining/bar');
   await phone.getText("You're offline").waitFor();
   await waitForPicture(phone.page, '/media/');
+  await phone.getText('Drinks 8').waitFor();
   assert.equal((await listDishNames(phone)).length, 25);
 });

@@ -6,19 +6,20 @@ import { styles, THUMBNAIL_SOURCE_WIDTH } from '../../styles/dining/menu.styles.
 import { layoutStyles } from '../../styles/layout.styles.js';
 import AppText from '../AppText.jsx';
 import ClubImage from '../ClubImage.jsx';
+import PageTitle from '../PageTitle.jsx';
 import OpeningBadge from './OpeningBadge.jsx';
 
 const MenuHeader = ({ restaurant }) => {
-  const { isLargeText } = useLayoutSize();
+  const { isNarrow, isLargeText } = useLayoutSize();
   return (
     <View style={layoutStyles.row}>
       <View style={styles.headerText}>
-        <AppText role="heading" variant="title">
-          {restaurant.name}
-        </AppText>
-        <AppText variant="small" color="inkSecondary">
-          {restaurant.hoursText}
-        </AppText>
+        <PageTitle title={restaurant.name} />
+        {restaurant.hoursText ? (
+          <AppText variant="small" color="inkSecondary">
+            {restaurant.hoursText}
+          </AppText>
+        ) : null}
         <View style={layoutStyles.wrappingRow}>
           <AppText variant="caption" color="inkMuted" style={layoutStyles.shrink}>
             Updated {toClubWallClock(restaurant.menuUpdatedAt).format('D MMMM YYYY')}
@@ -26,7 +27,7 @@ const MenuHeader = ({ restaurant }) => {
           <OpeningBadge status={restaurant.openingStatus} />
         </View>
       </View>
-      {!isLargeText && (
+      {!isNarrow && !isLargeText && (
         <ClubImage
           url={restaurant.imageUrl}
           fallback={restaurant.fallbackPicture}

@@ -9,6 +9,9 @@ import ClubImage from '../ClubImage.jsx';
 import Icon from '../Icon.jsx';
 import OpeningBadge from './OpeningBadge.jsx';
 
+// Above this scale a long word is wider than the card on a small phone.
+const MAX_NAME_SCALE = 1.6;
+
 const RestaurantCard = ({ restaurant, onPress }) => (
   <Card padding="none" onPress={onPress} accessibilityHint="Opens the menu">
     <ClubImage
@@ -19,14 +22,20 @@ const RestaurantCard = ({ restaurant, onPress }) => (
     <View style={[layoutStyles.row, styles.body]}>
       <View style={styles.text}>
         <View style={layoutStyles.wrappingRow}>
-          <AppText variant="heading" style={layoutStyles.shrink}>
+          <AppText
+            variant="heading"
+            maxFontSizeMultiplier={MAX_NAME_SCALE}
+            style={layoutStyles.shrink}
+          >
             {restaurant.name}
           </AppText>
           <OpeningBadge status={restaurant.openingStatus} />
         </View>
-        <AppText variant="small" color="inkSecondary">
-          {restaurant.hoursText}
-        </AppText>
+        {restaurant.hoursText ? (
+          <AppText variant="small" color="inkSecondary">
+            {restaurant.hoursText}
+          </AppText>
+        ) : null}
       </View>
       <Icon name="chevron-right" color="inkSecondary" />
     </View>

@@ -9,11 +9,9 @@ import ContentGate from '../ContentGate.jsx';
 import Footnote from '../Footnote.jsx';
 import FreshnessNotice from '../FreshnessNotice.jsx';
 import PageScroll from '../PageScroll.jsx';
-import RowCard from '../RowCard.jsx';
-import SectionHeading from '../SectionHeading.jsx';
-import DishRow from './DishRow.jsx';
 import MenuFilters from './MenuFilters.jsx';
 import MenuHeader from './MenuHeader.jsx';
+import MenuSection from './MenuSection.jsx';
 import SectionBar from './SectionBar.jsx';
 
 const SECTION_BAR_INDEX = [1];
@@ -60,12 +58,7 @@ const RestaurantMenu = ({ restaurant, refreshRestaurant }) => {
       </View>
       {menu.sections.map(({ title, items }) => (
         <View key={title} onLayout={(event) => measureSection(title, event)} style={styles.section}>
-          <SectionHeading title={title} variant="titleSmall" />
-          <RowCard>
-            {items.map((item) => (
-              <DishRow key={item.id} {...item} />
-            ))}
-          </RowCard>
+          <MenuSection title={title} items={items} />
         </View>
       ))}
       <View style={styles.footer}>

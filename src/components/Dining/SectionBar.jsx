@@ -34,7 +34,11 @@ const SectionBar = ({ titles, activeTitle, onSelect }) => {
           onPress={() => onSelect(title)}
           style={[styles.sectionTab, title === activeTitle && styles.activeSectionTab]}
         >
-          <AppText variant="smallStrong" color={title === activeTitle ? 'accent' : 'inkSecondary'}>
+          <AppText
+            variant="smallStrong"
+            numberOfLines={1}
+            color={title === activeTitle ? 'accent' : 'inkSecondary'}
+          >
             {title}
           </AppText>
         </Touchable>

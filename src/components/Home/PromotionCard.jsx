@@ -9,18 +9,16 @@ import Badge from '../Badge.jsx';
 import Card from '../Card.jsx';
 import ClubImage from '../ClubImage.jsx';
 
-const FALLBACKS = ['dusk', 'bag', 'club', 'hut'];
-
 /** The first card has its picture on top; the rest have it at the side, where text size allows. */
-const PromotionCard = ({ promotion, index, today, onPress }) => {
+const PromotionCard = ({ promotion, isFirst, today, onPress }) => {
   const { isLargeText } = useLayoutSize();
-  const isCompact = index > 0 && !isLargeText;
+  const isCompact = !isFirst && !isLargeText;
   const endBadge = <Badge label={formatEndBadge(promotion, today)} />;
   return (
     <Card padding="none" onPress={onPress} style={isCompact && styles.compactCard}>
       <ClubImage
         url={promotion.imageUrl}
-        fallback={FALLBACKS[index % FALLBACKS.length]}
+        fallback={promotion.fallbackPicture}
         width={isCompact ? COMPACT_PICTURE_SOURCE_WIDTH : undefined}
         style={isCompact ? styles.compactPicture : styles.picture}
       />
@@ -41,8 +39,12 @@ const PromotionCard = ({ promotion, index, today, onPress }) => {
 };
 
 PromotionCard.propTypes = {
-  promotion: PropTypes.shape({ title: PropTypes.string, imageUrl: PropTypes.string }).isRequired,
-  index: PropTypes.number.isRequired,
+  promotion: PropTypes.shape({
+    title: PropTypes.string,
+    imageUrl: PropTypes.string,
+    fallbackPicture: PropTypes.string,
+  }).isRequired,
+  isFirst: PropTypes.bool.isRequired,
   today: PropTypes.object.isRequired,
   onPress: PropTypes.func.isRequired,
 };

@@ -1,10 +1,10 @@
 import { Platform } from 'react-native';
-import AppText from '../../components/AppText.jsx';
 import DetailRow from '../../components/DetailRow.jsx';
 import FreshnessNotice from '../../components/FreshnessNotice.jsx';
 import HeroPage from '../../components/HeroPage.jsx';
 import CallClubBar from '../../components/Home/CallClubBar.jsx';
 import CourseStatusLine from '../../components/Home/CourseStatusLine.jsx';
+import PageTitle from '../../components/PageTitle.jsx';
 import Paragraphs from '../../components/Paragraphs.jsx';
 import RecordGate from '../../components/RecordGate.jsx';
 import RowCard from '../../components/RowCard.jsx';
@@ -63,9 +63,7 @@ const ClubScreen = () => {
       fallback="club"
       footer={club.phone ? <CallClubBar phone={club.phone} /> : null}
     >
-      <AppText role="heading" variant="title">
-        {club.name}
-      </AppText>
+      <PageTitle title={club.name} />
       {courseStatus && <CourseStatusLine {...courseStatus} />}
       <FreshnessNotice query={query} />
       {contacts.length > 0 && (

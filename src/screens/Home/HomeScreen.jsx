@@ -70,7 +70,7 @@ const HomeScreen = () => {
               <PromotionCard
                 key={promotion.id}
                 promotion={promotion}
-                index={index}
+                isFirst={index === 0}
                 today={today}
                 onPress={() => navigate(ROUTES.PROMOTION, { promotionId: promotion.id })}
               />

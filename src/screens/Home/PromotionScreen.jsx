@@ -1,11 +1,11 @@
 import { useRoute } from '@react-navigation/native';
 import { View } from 'react-native';
-import AppText from '../../components/AppText.jsx';
 import Badge from '../../components/Badge.jsx';
 import DetailRow from '../../components/DetailRow.jsx';
 import FreshnessNotice from '../../components/FreshnessNotice.jsx';
 import HeroPage from '../../components/HeroPage.jsx';
 import CallClubBar from '../../components/Home/CallClubBar.jsx';
+import PageTitle from '../../components/PageTitle.jsx';
 import Paragraphs from '../../components/Paragraphs.jsx';
 import RecordGate from '../../components/RecordGate.jsx';
 import RowCard from '../../components/RowCard.jsx';
@@ -41,15 +41,13 @@ const PromotionScreen = () => {
     <HeroPage
       barTitle="Promotion"
       imageUrl={promotion.imageUrl}
-      fallback="dusk"
+      fallback={promotion.fallbackPicture}
       footer={club?.phone ? <CallClubBar phone={club.phone} /> : null}
     >
       <View style={layoutStyles.row}>
         <Badge label={formatEndBadge(promotion, today)} />
       </View>
-      <AppText role="heading" variant="title">
-        {promotion.title}
-      </AppText>
+      <PageTitle title={promotion.title} />
       <FreshnessNotice query={query} />
       <Paragraphs text={promotion.body} />
       <RowCard>

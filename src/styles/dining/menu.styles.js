@@ -16,6 +16,8 @@ export const styles = StyleSheet.create({
   },
   sectionTabs: { gap: spacing.lg + spacing.xs, paddingHorizontal: spacing.lg },
   sectionTab: {
+    // Leaves the next tab in view on the smallest phone.
+    maxWidth: 240,
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
     alignItems: 'center',
