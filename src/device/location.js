@@ -3,21 +3,23 @@ import * as Location from 'expo-location';
 import { Platform } from 'react-native';
 
 // Android reports an expired "Only this time" grant like a refusal, so each launch may prompt once.
-let hasPrompted = false;
+// A grant restores the prompt, because iOS's "Allow Once" expires while the app is still running.
+let canPrompt = true;
 
 async function getAccess() {
   // Checked first: with Location Services off, iOS also reports the permission as denied.
   if (!(await Location.hasServicesEnabledAsync())) return 'switchedOff';
 
   const { granted, canAskAgain, ios, android } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return canAskAgain && !hasPrompted ? 'undetermined' : 'denied';
+  if (!granted) return canAskAgain && canPrompt ? 'undetermined' : 'denied';
 
+  canPrompt = true;
   const isApproximate = ios?.accuracy === 'reduced' || android?.accuracy === 'coarse';
   return isApproximate ? 'approximate' : 'precise';
 }
 
 async function requestAccess() {
-  hasPrompted = true;
+  canPrompt = false;
   await Location.requestForegroundPermissionsAsync();
   return getAccess();
 }
@@ -31,14 +33,16 @@ async function watchPosition(onFix) {
     // Otherwise Android shows its network-location dialog each time the watch restarts.
     mayShowUserSettingsDialog: false,
   };
-  const subscription = await Location.watchPositionAsync(options, ({ coords, timestamp }) =>
+  const subscription = await Location.watchPositionAsync(options, ({ coords, timestamp }) => {
+    // iOS marks invalid coordinates with a negative accuracy.
+    if (coords.accuracy < 0) return;
     onFix({
       lat: coords.latitude,
       lng: coords.longitude,
       accuracyMetres: coords.accuracy,
       timestamp,
-    }),
-  );
+    });
+  });
   return () => subscription.remove();
 }
 

@@ -50,6 +50,24 @@ test('treats a dismissed prompt as denied, so that it is not shown again', async
   expect(await location.requestAccess()).toBe('denied');
 });
 
+test('may prompt again after an "Allow Once" grant expires', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: true });
+  await location.requestAccess();
+
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+
+  expect(await location.getAccess()).toBe('undetermined');
+});
+
+test('does not prompt again when the app resumes before the prompt resolves', async () => {
+  Location.getForegroundPermissionsAsync.mockResolvedValue({ granted: false, canAskAgain: true });
+  Location.requestForegroundPermissionsAsync.mockReturnValue(new Promise(() => {}));
+
+  location.requestAccess();
+
+  expect(await location.getAccess()).toBe('denied');
+});
+
 test('watches at the highest accuracy with no distance filter', async () => {
   await location.watchPosition(jest.fn());
 
@@ -65,6 +83,16 @@ test('converts a location update to a fix', async () => {
   emitUpdate({ coords: { latitude: 55.5, longitude: -1.6, accuracy: 4 }, timestamp: 1000 });
 
   expect(onFix).toHaveBeenCalledWith({ lat: 55.5, lng: -1.6, accuracyMetres: 4, timestamp: 1000 });
+});
+
+test('drops an update with a negative accuracy', async () => {
+  const onFix = jest.fn();
+  await location.watchPosition(onFix);
+  const [, emitUpdate] = Location.watchPositionAsync.mock.calls[0];
+
+  emitUpdate({ coords: { latitude: 55.5, longitude: -1.6, accuracy: -1 }, timestamp: 1000 });
+
+  expect(onFix).not.toHaveBeenCalled();
 });
 
 test('removes the subscription when the watch is stopped', async () => {

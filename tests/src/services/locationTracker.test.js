@@ -93,6 +93,46 @@ describe('trackPosition', () => {
     expect(updates.at(-1)).toEqual({ fix: null, isSignalLost: true });
   });
 
+  test("counts a cached fix's age from when it was measured", async () => {
+    const { location, updates } = startTracking();
+    location.emitFix({ ...POSITION, timestamp: Date.now() - 7000 });
+
+    await jest.advanceTimersByTimeAsync(2000);
+
+    expect(updates.at(-1)).toEqual({ fix: null, isSignalLost: true });
+  });
+
+  test("drops an old fix after the phone's clock is set back", async () => {
+    const { location, updates } = startTracking();
+    location.emitFix(POSITION);
+
+    jest.setSystemTime(Date.now() - FIVE_MINUTES_MS);
+    await jest.advanceTimersByTimeAsync(9000);
+
+    expect(updates.at(-1)).toEqual({ fix: null, isSignalLost: true });
+  });
+
+  test('stays live for a minute on a stationary phone that gives one fix per watch', async () => {
+    async function watchPosition(onFix) {
+      const timer = setTimeout(() => onFix({ ...POSITION, timestamp: Date.now() }), 1500);
+      return () => clearTimeout(timer);
+    }
+    const { updates } = startTracking({ watchPosition });
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(updates.map(({ isSignalLost }) => isSignalLost)).toEqual(Array(60).fill(false));
+  });
+
+  test('keeps a watch that reports each second', async () => {
+    const { location } = startTracking();
+    setInterval(() => location.emitFix(POSITION), 1000);
+
+    await jest.advanceTimersByTimeAsync(60_000);
+
+    expect(location.watchPosition).toHaveBeenCalledTimes(1);
+  });
+
   test('replaces a watch that is silent for 15 seconds', async () => {
     const { location } = startTracking();
 
