@@ -14,6 +14,8 @@ const STREAM_WIDTH = 3.5;
 // In screen points.
 const MAX_SEMI_ROUGH_WIDTH = 20;
 const MIN_STREAM_WIDTH = 5;
+// Bounds the stripe count when a mistyped coordinate makes a hole many kilometres long.
+const MIN_STRIPE_WIDTH = 3;
 
 const STRIPE_SLOPE = 0.35;
 
@@ -52,6 +54,7 @@ export function buildDrawing({ layout, viewport, size, seed }) {
   const lineOfPlay = projectLine(layout.lineOfPlay);
   const semiRoughWidth = Math.min(MAX_SEMI_ROUGH_WIDTH, SEMI_ROUGH_WIDTH * scale);
   const corridorWidth = TEE_WIDTH * scale + 2 * semiRoughWidth;
+  const stripeWidth = Math.max(MIN_STRIPE_WIDTH, STRIPE_WIDTH * scale);
   const water = layout.water.map(projectLine);
   const { wavePath, ...rough } = buildTexture({ seed, size, lineOfPlay, water, corridorWidth });
 
@@ -75,8 +78,8 @@ export function buildDrawing({ layout, viewport, size, seed }) {
     },
     fairway: {
       areaPath: buildPath(layout.fairways),
-      stripePath: buildStripePath(size, STRIPE_WIDTH * scale),
-      stripeWidth: STRIPE_WIDTH * scale,
+      stripePath: buildStripePath(size, stripeWidth),
+      stripeWidth,
     },
     greenAndTees: {
       greenPath: buildPath(layout.greens),

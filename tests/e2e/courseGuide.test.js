@@ -83,7 +83,7 @@ test('no request carries a position', async () => {
 });
 
 test('a tap on the map measures to that spot and on to the green', async () => {
-  const phone = await openGuide({ permissions: [] });
+  const phone = await openGuide({ path: 'course/1?teeName=white', permissions: [] });
   const readYards = async (name) => {
     const text = await phone.page.getByTestId('map-label').filter({ hasText: name }).innerText();
     return Number(text.match(/\d+/)[0]);

@@ -47,7 +47,7 @@ test('acceptance check 5: a 5 on a par 4 of stroke index 2, off 20, shows 3 poin
   await getRadio(phone, '12').click();
   await phone.getButton('Done').click();
   await phone.getButton('Start round').click();
-  await phone.getText('Par 4 · SI 2 · 390 yd').waitFor();
+  await phone.getText('Par 4 · SI 2 · 370 yd').waitFor();
   await phone.getText('Gets 2 shots').waitFor();
 
   await addStroke(phone, 'Ann Lee');

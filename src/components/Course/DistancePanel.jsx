@@ -6,7 +6,7 @@ import PanelFigure from './PanelFigure.jsx';
 import PanelNotice from './PanelNotice.jsx';
 
 /** Back above centre above front, as they lie on the map; or dashes and the reason for them. */
-const DistancePanel = ({ status, yards, pinYards, unit, onOpenSettings }) => {
+const DistancePanel = ({ status, yards, unit, onOpenSettings }) => {
   const isLive = status === 'live';
   const size = isLive ? 'medium' : 'inline';
   return (
@@ -20,10 +20,10 @@ const DistancePanel = ({ status, yards, pinYards, unit, onOpenSettings }) => {
         style={styles.centre}
       />
       <PanelFigure label="Front" yards={yards?.front} unit={unit} size={size} />
-      {Number.isFinite(pinYards) && (
+      {Number.isFinite(yards?.pin) && (
         <PanelFigure
           label="Pin"
-          yards={pinYards}
+          yards={yards.pin}
           unit={unit}
           size="inline"
           color="ink"
@@ -38,7 +38,6 @@ const DistancePanel = ({ status, yards, pinYards, unit, onOpenSettings }) => {
 DistancePanel.propTypes = {
   status: PropTypes.string.isRequired,
   yards: PropTypes.objectOf(PropTypes.number),
-  pinYards: PropTypes.number,
   unit: unitPropType.isRequired,
   onOpenSettings: PropTypes.func.isRequired,
 };

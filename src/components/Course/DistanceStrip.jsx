@@ -12,11 +12,12 @@ import { layoutStyles } from '../../styles/layout.styles.js';
 import AppText from '../AppText.jsx';
 import StripButton from './StripButton.jsx';
 
-const TARGETS = [
+const GREEN_TARGETS = [
   { key: 'front', label: 'Front', variant: 'figure', compactVariant: 'figureSmall' },
   { key: 'centre', label: 'Centre', variant: 'figureLarge', compactVariant: 'figure' },
   { key: 'back', label: 'Back', variant: 'figure', compactVariant: 'figureSmall' },
 ];
+const PIN_TARGET = { key: 'pin', label: 'Pin', variant: 'figure', compactVariant: 'figureSmall' };
 
 /** Live distances on an accent background. Its height is the same in every location state. */
 const DistanceStrip = ({ holeNumber, isCompact = false, onOpenGuide }) => {
@@ -25,13 +26,15 @@ const DistanceStrip = ({ holeNumber, isCompact = false, onOpenGuide }) => {
   const { distanceUnit } = usePreferences();
   const { isNarrow } = useLayoutSize();
   const notice = DISTANCE_STATUSES[query.isLoading ? 'searching' : status];
+  const hasPin = Number.isFinite(yards?.pin);
+  const targets = hasPin ? [...GREEN_TARGETS, PIN_TARGET] : GREEN_TARGETS;
   const hasSmallFigures = isCompact || isNarrow || !yards;
 
   return (
     <View style={[styles.strip, isCompact && styles.compact]}>
       <View style={layoutStyles.fill}>
         <View style={styles.figures}>
-          {TARGETS.map(({ key, label, variant, compactVariant }) => (
+          {targets.map(({ key, label, variant, compactVariant }) => (
             <View
               key={key}
               accessible

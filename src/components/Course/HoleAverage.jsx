@@ -1,4 +1,5 @@
 import PropTypes from 'prop-types';
+import { formatAverage } from '../../helpers/seasonText.helper.js';
 import { formatCount } from '../../helpers/text.helper.js';
 import useHoleAverage from '../../hooks/season/useHoleAverage.js';
 import AppText from '../AppText.jsx';
@@ -16,7 +17,7 @@ const HoleAverage = ({ holeNumber }) => {
         caption={`From ${formatCount(holeAverage.roundCount, 'round')} this season`}
       >
         <AppText variant="figureSmall" color="accent">
-          {holeAverage.average.toFixed(1)}
+          {formatAverage(holeAverage.average)}
         </AppText>
       </DetailRow>
     </RowCard>

@@ -1,14 +1,12 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { HOLE_COUNT } from '../../../common/limits.js';
 import { tipFilterPropType } from '../../constants/coursePropTypes.constants.js';
+import { HOLE_NUMBERS } from '../../golf/course/courseCard.js';
 import { styles } from '../../styles/course/tips.styles.js';
 import ActionButton from '../ActionButton.jsx';
 import AppDialog from '../AppDialog.jsx';
 import ChoicePill from '../ChoicePill.jsx';
-
-const HOLE_NUMBERS = Array.from({ length: HOLE_COUNT }, (_, index) => index + 1);
 
 /** The hole last chosen keeps a pill of its own, so that it is one tap away. */
 const TipFilter = ({ value, onChange }) => {

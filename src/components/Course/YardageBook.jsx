@@ -17,7 +17,6 @@ const YardageBook = ({ hole, teeName, unit, children }) => {
     <DistancePanel
       status={book.status}
       yards={book.yards}
-      pinYards={book.pinYards}
       unit={unit}
       onOpenSettings={book.openSettings}
     />

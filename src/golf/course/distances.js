@@ -15,7 +15,7 @@ const STATUS_BY_ACCESS = {
 export const isHoleMapped = (hole) => Boolean(hole?.tee && hole.green);
 
 export const getTodaysPin = (hole, now) =>
-  hole.pin && now < Date.parse(hole.pin.expiresAt) ? hole.pin : null;
+  hole?.pin && now < Date.parse(hole.pin.expiresAt) ? hole.pin : null;
 
 export const getErrorYards = (fix) => (fix.accuracyMetres ?? 0) / METRES_PER_YARD;
 
@@ -32,8 +32,9 @@ export function getDistanceStatus(hole, { access, fix, isSignalLost }) {
   return centreYards > OFF_COURSE_YARDS ? 'offCourse' : 'live';
 }
 
-export const measureGreen = (position, green) => ({
+export const measureGreen = (position, green, pin) => ({
   front: measureYards(position, green.front),
   centre: measureYards(position, green.centre),
   back: measureYards(position, green.back),
+  pin: pin && measureYards(position, pin),
 });

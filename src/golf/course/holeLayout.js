@@ -1,9 +1,9 @@
-import { METRES_PER_YARD } from '../../../common/geometry.js';
 import { classifyHazard } from './hazardKinds.js';
 import { buildHazardShapes } from './hazardShapes.js';
 import { createHoleFrame } from './holeFrame.js';
-import { findPointAlong, measureLine, measureOffsetFromLine } from './plane.js';
+import { measureOffsetFromLine } from './plane.js';
 import { sketchFairway, sketchGreen, sketchLineOfPlay, sketchTeeBox } from './sketch.js';
+import { locateTeeMarkers } from './teeMarkers.js';
 
 const CENTRE_LINE_METRES = 6;
 
@@ -28,23 +28,6 @@ function findSide(point, lineOfPlay) {
 }
 
 /**
- * A hole has one tee position. It belongs to the tee whose card length is nearest an outlined line
- * of play's, or else to the longest. The other tees are offset along the line by their lengths.
- */
-function locateTeeMarkers(lengthsByTee, lineOfPlay, isLineOutlined) {
-  const lengths = Object.values(lengthsByTee);
-  const lineYards = measureLine(lineOfPlay) / METRES_PER_YARD;
-  const [nearestYards] = [...lengths].sort(
-    (first, second) => Math.abs(first - lineYards) - Math.abs(second - lineYards),
-  );
-  const mappedYards = isLineOutlined ? nearestYards : Math.max(...lengths);
-  return Object.entries(lengthsByTee).map(([teeName, yards]) => ({
-    teeName,
-    point: findPointAlong(lineOfPlay, (mappedYards - yards) * METRES_PER_YARD),
-  }));
-}
-
-/**
  * Everything drawn for a mapped hole, in metres in its `frame`: the club's outlines, and a sketch
  * in place of each one that is missing.
  */
@@ -59,7 +42,7 @@ export function buildHoleLayout(hole) {
   };
   const isLineOutlined = outlines.lineOfPlay.length > 1;
   const lineOfPlay = isLineOutlined ? outlines.lineOfPlay : sketchLineOfPlay(hole, tee, green);
-  const teeMarkers = locateTeeMarkers(hole.lengthsByTee, lineOfPlay, isLineOutlined);
+  const teeMarkers = locateTeeMarkers(hole, lineOfPlay, isLineOutlined);
   const hazards = hole.hazards.map((hazard) => {
     const point = frame.toPoint(hazard);
     return { kind: classifyHazard(hazard.name).kind, point, side: findSide(point, lineOfPlay) };

@@ -1,5 +1,5 @@
-import { createLocalProjection, measureYards } from '../../../common/geometry.js';
-import { measureDistanceToLine } from './plane.js';
+import { createLocalProjection, measureYards, METRES_PER_YARD } from '../../../common/geometry.js';
+import { measureAngle, measureDistance, measureDistanceToLine } from './plane.js';
 
 const HOLE_CORRIDOR_METRES = 90;
 const GREENSIDE_YARDS = 50;
@@ -46,4 +46,12 @@ export function measureYardages({ hole, layout, fix, teeName, target }) {
       toGreen: measureYards(target, hole.green.centre),
     },
   };
+}
+
+/** Yards from the green's front to `pin` along the front-to-back axis, as on a pin sheet. */
+export function measurePinDepth(pin, { frame, green }) {
+  const pinPoint = frame.toPoint(pin);
+  const angle = measureAngle(green.front, pinPoint) - measureAngle(green.front, green.back);
+  const depthMetres = measureDistance(green.front, pinPoint) * Math.cos(angle);
+  return Math.max(0, depthMetres) / METRES_PER_YARD;
 }

@@ -1,15 +1,11 @@
 import { useMemo, useState } from 'react';
-import { measureYards } from '../../../common/geometry.js';
-import { getTodaysPin } from '../../golf/course/distances.js';
 import { buildHoleLayout } from '../../golf/course/holeLayout.js';
-import { measureYardages } from '../../golf/course/yardages.js';
-import useNow from '../useNow.js';
+import { measurePinDepth, measureYardages } from '../../golf/course/yardages.js';
 import useGreenDistances from './useGreenDistances.js';
 
 /** Every distance shown for a mapped hole. The calling component renders each second. */
 const useYardageBook = (hole, teeName) => {
-  const { fix, ...greenDistances } = useGreenDistances(hole);
-  const pin = getTodaysPin(hole, useNow());
+  const { fix, pin, ...greenDistances } = useGreenDistances(hole);
   const layout = useMemo(() => buildHoleLayout(hole), [hole]);
   const [tap, setTap] = useState(null);
 
@@ -18,8 +14,7 @@ const useYardageBook = (hole, teeName) => {
     ...greenDistances,
     layout,
     pin,
-    pinYards: pin && fix && measureYards(fix, pin),
-    pinDepthYards: pin && measureYards(hole.green.front, pin),
+    pinDepthYards: pin && measurePinDepth(pin, layout),
     yardages: measureYardages({ hole, layout, fix, teeName, target }),
     changeTarget: (position) => setTap({ holeNumber: hole.number, position }),
   };

@@ -28,7 +28,8 @@ const MISSING_STATE = {
 
 const HoleGuideScreen = () => {
   const navigation = useNavigation();
-  const { holeNumber, roundId, teeName: roundTeeName } = useRoute().params;
+  const { params } = useRoute();
+  const { holeNumber, roundId, teeName: roundTeeName } = params;
   const { query, hole, previousHole, nextHole } = useHole(holeNumber);
   const { teeName } = useTeeChoice(query.data, roundTeeName);
   const { distanceUnit: unit } = usePreferences();
@@ -84,7 +85,7 @@ const HoleGuideScreen = () => {
           mode="text"
           icon="lightbulb-on-outline"
           label="Pro tips"
-          onPress={() => navigation.navigate(ROUTES.PRO_TIPS, { holeNumber })}
+          onPress={() => navigation.navigate(ROUTES.PRO_TIPS, params)}
         />
       </PageScroll>
       {nextHole && (

@@ -8,6 +8,7 @@ import FreshnessNotice from '../../components/FreshnessNotice.jsx';
 import Page from '../../components/Page.jsx';
 import TopBar from '../../components/TopBar.jsx';
 import { ROUTES } from '../../constants/routes.constants.js';
+import { HOLE_NUMBERS } from '../../golf/course/courseCard.js';
 import useTips from '../../hooks/course/useTips.js';
 import useClubContent from '../../hooks/useClubContent.js';
 import usePageScrollProps from '../../hooks/usePageScrollProps.jsx';
@@ -18,7 +19,9 @@ const EMPTY_TITLES = { all: 'No tips yet', general: 'No general tips yet' };
 const ProTipsScreen = () => {
   const navigation = useNavigation();
   const { params } = useRoute();
-  const [filter, setFilter] = useState(params?.holeNumber || 'all');
+  const [filter, setFilter] = useState(
+    HOLE_NUMBERS.includes(params?.holeNumber) ? params.holeNumber : 'all',
+  );
   const { query, tips } = useTips(filter);
   const { data: holes } = useClubContent('holes');
   const pageScrollProps = usePageScrollProps({ query });
@@ -27,12 +30,15 @@ const ProTipsScreen = () => {
     title: EMPTY_TITLES[filter] ?? `No tips for hole ${filter} yet`,
     message: "The club professional's advice will appear here.",
   };
+  // During a round, `params` carries its id and tee on to the next guide.
+  const openHole = (holeNumber) =>
+    navigation.navigate(ROUTES.HOLE_GUIDE, { ...params, holeNumber });
   const renderTip = ({ item: tip, index }) => (
     <TipCard
       tip={tip}
       hole={holes?.find(({ number }) => number === tip.holeNumber)}
       isFeatured={index === 0}
-      onOpenHole={(holeNumber) => navigation.navigate(ROUTES.HOLE_GUIDE, { holeNumber })}
+      onOpenHole={openHole}
     />
   );
 

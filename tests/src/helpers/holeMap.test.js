@@ -94,6 +94,15 @@ test('draws a hole with the same texture every time', () => {
   expect(drawHole(plainHole)).toEqual(drawHole(plainHole));
 });
 
+test("bounds the stripe count when the tee's longitude has the wrong sign", () => {
+  const { fairway } = drawHole({
+    ...plainHole,
+    tee: { ...plainHole.tee, lng: -plainHole.tee.lng },
+  });
+
+  expect(fairway.stripePath.match(/M/g).length).toBeLessThan(100);
+});
+
 const { tee, green } = plainHole;
 const [teePair, greenPair] = [tee, green.centre].map(toCoordinates);
 

@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import {
   positionPropType,
   unitPropType,
@@ -15,6 +15,7 @@ import MapDrawing from './MapDrawing.jsx';
 import MapLabel from './MapLabel.jsx';
 import MapOverlay from './MapOverlay.jsx';
 import OriginChip from './OriginChip.jsx';
+import TapSurface from './TapSurface.jsx';
 
 /** The hole to scale, with `panel` over its top left. A tap reports its position as the target. */
 const HoleMap = ({ holeNumber, layout, yardages, pin, unit, panel, onChangeTarget }) => {
@@ -26,9 +27,6 @@ const HoleMap = ({ holeNumber, layout, yardages, pin, unit, panel, onChangeTarge
   const controlBoxes = [{ ...boxes.panel, height: panelHeight }, boxes.chip, boxes.zoomButton];
   if (yardages.measurement) controlBoxes.push(boxes.clearButton);
   const labels = layOutMapLabels({ yardages, markers, viewport, size, controlBoxes, unit });
-
-  const measureToTouch = ({ nativeEvent }) =>
-    onChangeTarget(viewport.findPosition({ x: nativeEvent.locationX, y: nativeEvent.locationY }));
 
   return (
     <View style={[styles.map, size]}>
@@ -44,14 +42,9 @@ const HoleMap = ({ holeNumber, layout, yardages, pin, unit, panel, onChangeTarge
           <MapLabel key={id} box={box} name={name} value={value} isMeasurement={isMeasurement} />
         ))}
       </View>
-      {/* It has no children, because a touch's location is relative to the innermost view. */}
-      <View
-        accessible
-        role="img"
-        aria-label={`Map of hole ${holeNumber}`}
-        onStartShouldSetResponder={() => true}
-        onResponderRelease={measureToTouch}
-        style={StyleSheet.absoluteFill}
+      <TapSurface
+        label={`Map of hole ${holeNumber}`}
+        onTap={(point) => onChangeTarget(viewport.findPosition(point))}
       />
       <View
         testID="distance-panel"

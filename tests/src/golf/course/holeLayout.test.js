@@ -19,11 +19,23 @@ const buildRing = (centre) =>
     .map((offset) => offsetPosition(centre, offset))
     .map(({ lat, lng }) => [lng, lat]);
 
-describe('a hole that plays due west', () => {
+describe.each([
+  { bearingDegrees: 270, lat: 55.5, lng: -1.6 },
+  { bearingDegrees: 180, lat: -37.97, lng: 145.03 },
+  { bearingDegrees: 50, lat: -34.6, lng: -58.4 },
+  { bearingDegrees: 125, lat: 68.3, lng: 14.1 },
+])('a hole at $lat, $lng on a bearing of $bearingDegrees', ({ bearingDegrees, ...tee }) => {
+  const cosine = Math.cos((bearingDegrees * Math.PI) / 180);
+  const sine = Math.sin((bearingDegrees * Math.PI) / 180);
+  const rotateOffset = (forward, right = 0) => ({
+    north: forward * cosine - right * sine,
+    east: forward * sine + right * cosine,
+  });
   const layout = buildHoleLayout({
     ...hole,
-    green: buildGreen(locateFromTee(0, -390), { east: -15 }),
-    hazards: [{ name: 'Bunker', ...locateFromTee(20, -200) }],
+    tee,
+    green: buildGreen(offsetPosition(tee, rotateOffset(390)), rotateOffset(15)),
+    hazards: [{ name: 'Bunker', ...offsetPosition(tee, rotateOffset(200, 20)) }],
   });
 
   test('has its green straight above the tee, at its true distance', () => {
@@ -31,7 +43,7 @@ describe('a hole that plays due west', () => {
     expect(layout.green.centre.y).toBeCloseTo(-390 * METRES_PER_YARD);
   });
 
-  test('has a hazard to the north on its right', () => {
+  test('draws a hazard on the side where the player sees it', () => {
     expect(layout.hazards[0].point.x).toBeCloseTo(20 * METRES_PER_YARD);
     expect(layout.hazards[0].side).toBe('right');
   });

@@ -1,5 +1,5 @@
 import { buildHoleLayout } from '../../../../src/golf/course/holeLayout.js';
-import { measureYardages } from '../../../../src/golf/course/yardages.js';
+import { measurePinDepth, measureYardages } from '../../../../src/golf/course/yardages.js';
 import { buildHole } from '../../../fixtures/clubContent.js';
 import { offsetPosition } from '../../../fixtures/holePositions.js';
 
@@ -50,4 +50,33 @@ test('measures to a target and on to the centre of the green', () => {
 
   expect(measurement.toTarget).toBeCloseTo(Math.hypot(240, 30), 1);
   expect(measurement.toGreen).toBeCloseTo(50, 1);
+});
+
+test("leaves a pin's sideways offset out of its depth", () => {
+  const pin = offsetPosition(hole.green.front, { north: 6, east: 8 });
+
+  expect(measurePinDepth(pin, buildHoleLayout(hole))).toBeCloseTo(6);
+});
+
+describe('the distance from a tee to the green is its card length', () => {
+  function measureFromYellowTee(mappedHole) {
+    const layout = buildHoleLayout(mappedHole);
+    const options = {
+      hole: mappedHole,
+      layout,
+      teeName: 'yellow',
+      target: mappedHole.green.centre,
+    };
+    return measureYardages(options).measurement.toTarget;
+  }
+
+  test('on a par 3 that was mapped from a forward tee', () => {
+    const parThree = { ...buildHole(3), lengthsByTee: { white: 185, yellow: 160 } };
+
+    expect(measureFromYellowTee(parThree)).toBeCloseTo(160, 1);
+  });
+
+  test('on a hole that was mapped from a back tee which the card lacks', () => {
+    expect(measureFromYellowTee({ ...hole, lengthsByTee: { yellow: 340 } })).toBeCloseTo(340, 1);
+  });
 });

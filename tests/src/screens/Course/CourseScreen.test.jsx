@@ -9,19 +9,19 @@ const renderCourse = (overrides) =>
     capabilities: createTestCapabilities({ content: buildClubContent(overrides) }),
   });
 
-test('lists 18 holes with their par, stroke index and length', async () => {
+test('lists 18 holes with their par, stroke index and length from the yellow tee', async () => {
   await renderCourse();
 
   expect(screen.getAllByLabelText(/^Hole \d+,/)).toHaveLength(18);
-  expect(screen.getByLabelText('Hole 3, Par 3 · SI 17 · 160 yd')).toBeVisible();
+  expect(screen.getByLabelText('Hole 3, Par 3 · SI 17 · 140 yd')).toBeVisible();
 });
 
 test('totals Out, In and the whole course', async () => {
   await renderCourse({ holes: [1, 3, 13].map(buildHole) });
 
-  expect(screen.getByLabelText('Out: Par 7 · 550 yd')).toBeVisible();
-  expect(screen.getByLabelText('In: Par 5 · 510 yd')).toBeVisible();
-  expect(screen.getByLabelText('Total: Par 12 · 1,060 yd')).toBeVisible();
+  expect(screen.getByLabelText('Out: Par 7 · 510 yd')).toBeVisible();
+  expect(screen.getByLabelText('In: Par 5 · 490 yd')).toBeVisible();
+  expect(screen.getByLabelText('Total: Par 12 · 1,000 yd')).toBeVisible();
 });
 
 test("shows the chosen tee's own length, par and stroke index", async () => {
@@ -51,7 +51,7 @@ test('converts lengths when metres are chosen', async () => {
 
   await user.press(screen.getByText('Metres'));
 
-  expect(await screen.findByLabelText('Hole 1, Par 4 · SI 11 · 357 m')).toBeVisible();
+  expect(await screen.findByLabelText('Hole 1, Par 4 · SI 11 · 338 m')).toBeVisible();
 });
 
 test('lists a hole that is not mapped', async () => {

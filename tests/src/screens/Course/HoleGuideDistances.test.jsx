@@ -16,10 +16,14 @@ const buildPin = (hoursLeft) => ({
   expiresAt: formatHoursFrom(Date.now(), hoursLeft),
 });
 
-const tapMap = () =>
-  fireEvent(screen.getByLabelText(/^Map of hole/), 'responderRelease', {
-    nativeEvent: { locationX: 430, locationY: 400 },
+function touchMap({ swipeDistance = 0 } = {}) {
+  const map = screen.getByLabelText(/^Map of hole/);
+  const touch = { locationX: 430, locationY: 400, pageX: 430, pageY: 500 };
+  fireEvent(map, 'responderGrant', { nativeEvent: touch });
+  fireEvent(map, 'responderRelease', {
+    nativeEvent: { ...touch, pageX: touch.pageX + swipeDistance },
   });
+}
 
 async function setAppState(state) {
   AppState.currentState = state;
@@ -119,6 +123,14 @@ test('shows no earlier distance on return from the background', async () => {
   expect(screen.getAllByText('—')).toHaveLength(3);
 });
 
+test('stops the GPS in the background', async () => {
+  const { capabilities } = await renderGuide();
+
+  await setAppState('background');
+
+  expect(capabilities.location.countWatches()).toBe(0);
+});
+
 test('stops the GPS when another screen covers the guide', async () => {
   const { capabilities, user } = await renderGuide();
   expect(capabilities.location.countWatches()).toBe(1);
@@ -153,10 +165,10 @@ test.each([
 });
 
 test("measures hazards from the round's tee while there is no fix", async () => {
-  await renderGuide({ path: 'course/1?teeName=yellow' });
+  await renderGuide({ path: 'course/1?teeName=red' });
 
-  expect(screen.getAllByText('From the yellow tee')[0]).toBeVisible();
-  expect(within(screen.getByTestId('hazard-list')).getByText('340 yd')).toBeVisible();
+  expect(screen.getAllByText('From the red tee')[0]).toBeVisible();
+  expect(within(screen.getByTestId('hazard-list')).getByText('310 yd')).toBeVisible();
 });
 
 test("shows the distance to today's pin", async () => {
@@ -175,9 +187,17 @@ test("does not show yesterday's pin", async () => {
   expect(screen.queryByText(/\bpin\b/i)).toBeNull();
 });
 
+test('does not measure on a swipe across the map', async () => {
+  await renderGuide();
+
+  touchMap({ swipeDistance: 80 });
+
+  expect(screen.queryByLabelText('Clear measurement')).toBeNull();
+});
+
 test('clears a measurement on request', async () => {
   const { user } = await renderGuide();
-  tapMap();
+  touchMap();
 
   await user.press(screen.getByLabelText('Clear measurement'));
 
@@ -186,7 +206,7 @@ test('clears a measurement on request', async () => {
 
 test('does not carry a measurement to the next hole', async () => {
   const { user } = await renderGuide();
-  tapMap();
+  touchMap();
   expect(screen.getByLabelText('Clear measurement')).toBeVisible();
 
   await user.press(screen.getByLabelText('Next: Hole 2'));

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createLocationStandIn } from '../../../../dev/standIns/location.js';
 import { createStorageStandIn } from '../../../../dev/standIns/storage.js';
+import { buildHole, formatHoursFrom } from '../../../fixtures/clubContent.js';
 import { buildRound, buildRoundEntries, PARS } from '../../../fixtures/rounds.js';
 import { renderGuide } from './renderGuide.js';
 
@@ -22,6 +23,24 @@ test("the scorecard's strip shows live distances", async () => {
   expect(screen.getByText('137')).toBeVisible();
   expect(screen.getByText('152 yd')).toBeVisible();
   expect(screen.getByText('167')).toBeVisible();
+});
+
+test("the scorecard's strip shows the distance to today's pin", async () => {
+  const pin = { ...buildHole(1).green.back, expiresAt: formatHoursFrom(Date.now(), 5) };
+  const { moveTo } = await renderScorecard({ hole: { pin } });
+
+  await moveTo(152);
+
+  expect(screen.getByLabelText('Pin 167 yd')).toBeVisible();
+});
+
+test('one GPS watch runs while the guide covers the scorecard', async () => {
+  const { capabilities, user } = await renderScorecard();
+
+  await user.press(screen.getByText('Guide'));
+  await screen.findByText('Card');
+
+  expect(capabilities.location.countWatches()).toBe(1);
 });
 
 test("the scorecard's strip offers Settings when permission is denied", async () => {

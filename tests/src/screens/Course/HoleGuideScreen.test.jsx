@@ -9,7 +9,7 @@ test('moves to the next hole', async () => {
 
   await user.press(screen.getByLabelText('Next: Hole 2'));
 
-  expect(screen.getByText('Par 4 · SI 5 · 390 yd')).toBeVisible();
+  expect(screen.getByText('Par 4 · SI 5 · 370 yd')).toBeVisible();
 });
 
 test('goes back from the first hole to the last', async () => {
@@ -28,6 +28,15 @@ test("shows the hole's tip with its author", async () => {
   expect(screen.getByText('Ann Lee · Head Professional')).toBeVisible();
 });
 
+test("keeps the round's tee in a guide opened from Pro tips", async () => {
+  const { user } = await renderGuide({ path: 'course/1?teeName=red' });
+  await user.press(screen.getByText('Pro tips'));
+
+  await user.press(await screen.findByRole('button', { name: new RegExp(tips[0].title) }));
+
+  expect(await screen.findByText('Par 4 · SI 11 · 340 yd')).toBeVisible();
+});
+
 test("shows the club's map credit", async () => {
   const mapCredit = '© OpenStreetMap contributors';
   await renderGuide({ content: { club: { ...club, mapCredit } } });
@@ -35,8 +44,8 @@ test("shows the club's map credit", async () => {
   expect(await screen.findByText(mapCredit)).toBeVisible();
 });
 
-test('says so when a link names a hole that does not exist', async () => {
-  await renderGuide({ path: 'course/19' });
+test.each(['0', '19', 'x'])('says that a link to hole %s is not found', async (holeNumber) => {
+  await renderGuide({ path: `course/${holeNumber}` });
 
   expect(screen.getByText('Hole not found')).toBeVisible();
 });

@@ -43,6 +43,12 @@ test('opens on the hole that its route names', async () => {
   expect(listTitles()).toEqual(['Tip B']);
 });
 
+test('lists all tips when its route names a hole that does not exist', async () => {
+  await renderTips({ path: 'tips?holeNumber=19' });
+
+  expect(listTitles()).toEqual(['Tip A', 'Tip B', 'Tip C']);
+});
+
 test("opens a hole's guide from its tip", async () => {
   const { user } = await renderTips();
 
