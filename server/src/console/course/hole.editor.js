@@ -75,7 +75,7 @@ const listSections = ({ hazards, hasOutlines }) => [
   { fields: [{ name: 'name', label: 'Hole name', isOptional: true }] },
   {
     title: 'Tee and green',
-    hint: 'Stand on each spot and press its button, or paste coordinates from an online map.',
+    hint: 'Stand on each spot and press its button, or paste coordinates from an online map. Use the back tee.',
     fields: hasOutlines ? [...POSITION_FIELDS, OUTLINES_FIELD] : POSITION_FIELDS,
   },
   {
