@@ -54,7 +54,7 @@ export const ATTEMPT_NOTICES = {
     tone: 'sand',
     icon: 'help-circle-outline',
     title: 'Your booking is unconfirmed',
-    message: "We're still checking with the club. The answer will be in My Bookings.",
+    message: "We're still checking with the club, and will update My Bookings.",
   },
   notReceived: {
     tone: 'danger',

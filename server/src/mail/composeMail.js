@@ -17,12 +17,12 @@ const buildUnsubscribeHeaders = (unsubscribeUrl) => ({
 });
 
 /** Converts the outbox row `mail` to a Nodemailer message. */
-export function composeMail(mail, { club, event, settings }) {
+export function composeMail(mail, { club, event, settings, now }) {
   const { payload, createdAt } = mail;
   const message = {
     greeting: payload.guestName && `Hello ${payload.guestName},`,
     eventTitle: event?.title,
-    ...MESSAGE_BUILDERS[mail.kind]({ event, payload, settings, queuedAt: createdAt }),
+    ...MESSAGE_BUILDERS[mail.kind]({ event, payload, settings, now }),
   };
   const { subject, calendarAction, unsubscribeUrl } = message;
   const sender = getSender(settings.mailFrom, club);

@@ -19,11 +19,11 @@ function getRetrySeconds(error, attemptCount) {
 }
 
 /** Sends the outbox, at least once for each mail. Any number of workers can share a database. */
-export function startMailWorker({ db, mailer, settings, logger }) {
+export function startMailWorker({ db, mailer, clock, settings, logger }) {
   async function sendMail(mail) {
     const club = await getClub(db);
     const event = mail.eventId && (await findEvent(db, mail.eventId));
-    const message = composeMail(mail, { club, event, settings });
+    const message = composeMail(mail, { club, event, settings, now: clock.now() });
     // Without renewal, another worker would duplicate a mail that a slow server is accepting.
     const renewalTimer = setInterval(() => {
       renewLease(db, mail.id, LEASE_SECONDS).catch((error) => {

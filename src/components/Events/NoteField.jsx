@@ -7,7 +7,7 @@ const NoteField = ({ control }) => (
     control={control}
     name="note"
     label="Note for the club (optional)"
-    placeholder="Dietary needs, access, seating…"
+    placeholder="Diet, access, seating…"
     multiline
     scrollEnabled={false}
   />

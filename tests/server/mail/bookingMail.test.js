@@ -45,6 +45,11 @@ test('a confirmation gives the booking in both text and HTML', async () => {
   }
 });
 
+test('a confirmation sent after cancelCutoff does not offer cancelling in the app', async () => {
+  const { confirmation } = await setUpBooking({ cancelCutoff: '2027-06-30T12:00:00Z' });
+  assert.match(confirmation.text, /If your plans change, please contact the club/);
+});
+
 test('an event that runs past midnight gives both dates', async () => {
   const { confirmation } = await setUpBooking({ endsAt: '2027-07-11T00:30:00+01:00' });
   assert.match(confirmation.text, /Ends: Sunday 11 July 2027, 00:30/);

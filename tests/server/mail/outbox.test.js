@@ -23,7 +23,7 @@ import { createTestCluster } from '../../support/serverProcess.js';
 import { waitUntil } from '../../support/waitUntil.js';
 
 const cluster = await createTestCluster();
-const { db } = cluster;
+const { clock, db } = cluster;
 const settings = readSettings(cluster.environment);
 after(cluster.stop);
 beforeEach(() => db.query('DELETE FROM outbox; DELETE FROM bookings; DELETE FROM guests'));
@@ -69,7 +69,7 @@ function startWorker(testContext, smtpUrl = settings.smtpUrl) {
   const logLines = [];
   const logger = pino({}, { write: (line) => logLines.push(line) });
   const mailer = createMailer({ smtpUrl });
-  const worker = startMailWorker({ db, mailer, settings, logger });
+  const worker = startMailWorker({ db, mailer, clock, settings, logger });
   testContext.after(async () => {
     await worker.stop();
     mailer.close();

@@ -8,13 +8,13 @@ import {
 } from './messageParts.js';
 
 /** Only a confirmed booking has a reference to show at the door and a calendar entry. */
-function describeLiveBooking({ event, payload, queuedAt }) {
+function describeLiveBooking({ event, payload, now }) {
   const details = listBookingDetails(event, payload);
   if (payload.status !== 'confirmed') return { details };
   return {
     details,
     highlight: { label: 'Booking reference', value: payload.reference },
-    closing: describeCancellationTerms(event, queuedAt),
+    closing: describeCancellationTerms(event, now),
     calendarAction: 'save',
   };
 }

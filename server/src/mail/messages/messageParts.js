@@ -29,8 +29,8 @@ export const listBookingDetails = (event, booking) => [
   ['Your note', booking.note],
 ];
 
-export function describeCancellationTerms(event, queuedAt) {
-  if (event.cancelCutoff <= queuedAt) return 'If your plans change, please contact the club.';
+export function describeCancellationTerms(event, now) {
+  if (event.cancelCutoff <= now) return 'If your plans change, please contact the club.';
   const deadline = formatDateTime(event.cancelCutoff, event.timeZone);
   return `If your plans change, you can cancel in the app until ${deadline}.`;
 }
