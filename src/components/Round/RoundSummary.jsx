@@ -13,13 +13,13 @@ import useLayoutSize from '../../hooks/useLayoutSize.js';
 import { layoutStyles } from '../../styles/layout.styles.js';
 import ActionButton from '../ActionButton.jsx';
 import AppText from '../AppText.jsx';
-import ConfirmDialog from '../ConfirmDialog.jsx';
 import Page from '../Page.jsx';
 import PageScroll from '../PageScroll.jsx';
 import PinnedBar from '../PinnedBar.jsx';
 import SectionHeading from '../SectionHeading.jsx';
 import TopBar from '../TopBar.jsx';
 import CardGrids from './CardGrids.jsx';
+import DeleteRoundDialog from './DeleteRoundDialog.jsx';
 import Leaderboard from './Leaderboard.jsx';
 import OwnerScoreCounts from './OwnerScoreCounts.jsx';
 import ResultHero from './ResultHero.jsx';
@@ -77,11 +77,8 @@ const RoundSummary = ({ round }) => {
         />
       </PinnedBar>
       {isConfirmingDelete && (
-        <ConfirmDialog
-          title="Delete this round?"
-          message="Its players and scores will be deleted from this phone. This can't be undone."
-          confirmLabel="Delete"
-          dismissLabel="Keep round"
+        <DeleteRoundDialog
+          round={round}
           onConfirm={deleteRound}
           onDismiss={() => setIsConfirmingDelete(false)}
         />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { roundReducer } from '../../reducers/round.reducer.js';
 import useCapabilities from '../useCapabilities.js';
-import useToast from '../useToast.js';
+import useDeleteRound from './useDeleteRound.js';
 import useRoundsStore from './useRoundsStore.js';
 
 /** Changes to round `roundId` other than its scores. The functions keep their identity. */
@@ -10,7 +10,7 @@ const useRoundActions = (roundId) => {
   const store = useRoundsStore();
   const navigation = useNavigation();
   const { haptics } = useCapabilities();
-  const { showError, showSuccess } = useToast();
+  const deleteStoredRound = useDeleteRound();
 
   return useMemo(() => {
     const dispatch = (action) => store.updateRound(roundId, (round) => roundReducer(round, action));
@@ -22,18 +22,13 @@ const useRoundActions = (roundId) => {
         haptics.playSuccess();
         dispatch({ type: 'finishRound', concededHoles });
       },
-      async deleteRound() {
+      deleteRound() {
         // Leave first, so the screen never reports its own round as missing.
         navigation.goBack();
-        try {
-          await store.deleteRound(roundId);
-          showSuccess('Round deleted');
-        } catch {
-          showError("Couldn't delete the round. Please try again.");
-        }
+        deleteStoredRound(roundId);
       },
     };
-  }, [haptics, navigation, roundId, showError, showSuccess, store]);
+  }, [deleteStoredRound, haptics, navigation, roundId, store]);
 };
 
 export default useRoundActions;

@@ -36,7 +36,7 @@ const useRoundPdf = (round) => {
       const { uri } = await printer.printToPdf({ html, name });
       await shareSheet.shareFile({ uri, name, mimeType: 'application/pdf' });
     },
-    onError: () => showError("Couldn't send the PDF. Please try again."),
+    onError: () => showError("Couldn't send the PDF. Try again."),
   });
   return { sendPdf: () => mutate(), isSending: isPending };
 };
