@@ -12,9 +12,12 @@ export const EMPTY_SETUP_HISTORY = {
   partners: [],
 };
 
+/** Counts code points, as the player form does, so a surrogate pair is never split. */
+const truncateName = (name) => [...name].slice(0, MAX_NAME_LENGTH).join('').trim();
+
 /** The profile's details, or else those last entered for the owner. */
 export const buildOwner = (profile, history) => ({
-  name: profile.name.slice(0, MAX_NAME_LENGTH).trim() || (history.owner?.name ?? ''),
+  name: truncateName(profile.name) || (history.owner?.name ?? ''),
   handicapIndex: profile.handicapIndex ?? history.owner?.handicapIndex ?? null,
   tee: history.owner?.tee ?? null,
   side: 'A',

@@ -1,3 +1,4 @@
+import { createPlayerFormSchema } from '../../../src/helpers/playerForm.schema.js';
 import { validateRound } from '../../../src/services/round.schema.js';
 import { buildRatedCourse, buildRound, PARS } from '../../fixtures/rounds.js';
 
@@ -22,6 +23,12 @@ test('a round with every option survives JSON and validation unchanged', () => {
   expect(validateRound(JSON.parse(JSON.stringify(fullRound)))).toEqual({ round: fullRound });
 });
 
+test('the longest name that the player form accepts is valid', () => {
+  const values = { name: '🏌'.repeat(30), handicapIndex: '', tee: 'yellow' };
+  const { name } = createPlayerFormSchema([]).parse(values);
+  expect(validateRound({ ...round, ...replaceFirstPlayer({ name }) })).toHaveProperty('round');
+});
+
 test('a later version is reported as newer', () => {
   expect(validateRound({ version: 2 }).problem).toBe('newer');
 });
@@ -40,6 +47,8 @@ test.each([
     'a course rating option without ratings',
     { options: { isCourseRated: true, isOffLowest: true } },
   ],
+  ['an array for its conceded holes', { concededHoles: [] }],
+  ['a score under a reserved key', replaceFirstPlayer({ strokes: { constructor: 4 } })],
   ['16 strokes', replaceFirstPlayer({ strokes: { 1: 16 } })],
   ['a score outside the nine', replaceFirstPlayer({ strokes: { 10: 4 } })],
   ['a 31-character name', replaceFirstPlayer({ name: 'x'.repeat(31) })],
