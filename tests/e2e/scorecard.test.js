@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { after, afterEach, test } from 'node:test';
 import { extractText } from 'unpdf';
 import { startPrintServer } from '../../dev/printServer.js';
+import { buildFullestRound } from '../fixtures/fullestRound.js';
 import {
   buildRatedCourse,
   buildRound,
@@ -16,6 +17,8 @@ import { startEnvironment } from './support/environment.js';
 
 const FOUR_BALL = ['Ann Lee', 'Ben Cole', 'Cara Diaz', 'Dev Rao'];
 const LONG_NAME = 'Wilhelmina Montgomery-Wallaces';
+// WebKit lays out 842 × 595 points at 1.25 px a point, a smaller page than Chromium's.
+const IOS_PAGE_SIZE = { width: 1052, height: 744 };
 
 const environment = await startEnvironment();
 const printServer = await startPrintServer();
@@ -122,6 +125,29 @@ test('acceptance check 10: Send PDF shares a PDF with every player and total, of
     assert.ok(pageText.includes(expected), `"${expected}" is missing from: ${pageText}`);
   }
 });
+
+for (const teeCount of [1, 4]) {
+  test(`the fullest card with teeCount ${teeCount} fits the page size of iOS`, async () => {
+    const round = buildFullestRound(teeCount);
+    const phone = await environment.openPhone({
+      path: `rounds/${round.id}/summary`,
+      storage: buildStorage(round),
+      devOptions: { printUrl: printServer.url },
+    });
+    const [printRequest] = await Promise.all([
+      phone.page.waitForRequest((request) => request.method() === 'POST'),
+      phone.page.waitForEvent('download'),
+      phone.getButton('Send PDF').click(),
+    ]);
+
+    const printPage = await environment.browser.newPage({ viewport: IOS_PAGE_SIZE });
+    await printPage.setContent(printRequest.postData());
+    await printPage.evaluate(() => document.fonts.ready);
+
+    const { height } = await printPage.locator('body').boundingBox();
+    assert.ok(height < IOS_PAGE_SIZE.height, `the card is ${height} px high`);
+  });
+}
 
 test('acceptance check 12: a round in progress resumes after a kill with every score', async () => {
   const phone = await openNewRound(FOUR_BALL);

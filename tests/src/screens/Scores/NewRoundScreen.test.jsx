@@ -62,6 +62,14 @@ test("the owner comes from the profile, cut to a player's name length", async ()
   expect(screen.getByText('Index 12.5 · Plays off 13')).toBeOnTheScreen();
 });
 
+test("cutting the owner's name splits no character", async () => {
+  const expectedName = `${'x'.repeat(29)}🏌`;
+  const profile = { name: `${expectedName}y`, handicapIndex: null };
+  const storage = createStorageStandIn(new Map([['guest', JSON.stringify({ profile })]]));
+  await launchWithRounds('new-round', [], { storage });
+  expect(screen.getByText(expectedName)).toBeOnTheScreen();
+});
+
 test("Start round asks for the owner's name when there is none", async () => {
   const capabilities = await launchWithRounds('new-round');
   await pressControl('Start round');
