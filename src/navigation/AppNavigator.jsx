@@ -5,22 +5,6 @@ import TopBar from '../components/TopBar.jsx';
 import { ROUTES } from '../constants/routes.constants.js';
 import useContentPrefetch from '../hooks/useContentPrefetch.js';
 import useIsMotionReduced from '../hooks/useIsMotionReduced.js';
-import HoleGuideScreen from '../screens/Course/HoleGuideScreen.jsx';
-import ProTipsScreen from '../screens/Course/ProTipsScreen.jsx';
-import MenuScreen from '../screens/Dining/MenuScreen.jsx';
-import BookingScreen from '../screens/Events/BookingScreen.jsx';
-import EventScreen from '../screens/Events/EventScreen.jsx';
-import MyBookingsScreen from '../screens/Events/MyBookingsScreen.jsx';
-import ClubScreen from '../screens/Home/ClubScreen.jsx';
-import PhotoShareScreen from '../screens/Home/PhotoShareScreen.jsx';
-import PromotionScreen from '../screens/Home/PromotionScreen.jsx';
-import PrivacyScreen from '../screens/Profile/PrivacyScreen.jsx';
-import ProfileScreen from '../screens/Profile/ProfileScreen.jsx';
-import BackupScreen from '../screens/Scores/BackupScreen.jsx';
-import NewRoundScreen from '../screens/Scores/NewRoundScreen.jsx';
-import RoundSummaryScreen from '../screens/Scores/RoundSummaryScreen.jsx';
-import ScorecardScreen from '../screens/Scores/ScorecardScreen.jsx';
-import SeasonStatsScreen from '../screens/Scores/SeasonStatsScreen.jsx';
 import { navigatorTheme } from '../theme/libraryThemes.js';
 import { deepLinks } from './deepLinks.js';
 import MainTabs from './MainTabs.jsx';
@@ -31,7 +15,7 @@ const renderScreenLayout = ({ children }) => (
   <CrashBoundary header={<TopBar title="Sorry" />}>{children}</CrashBoundary>
 );
 
-// With Metro's inline requires, `getComponent` defers each screen's modules until it first opens.
+// `require` inside `getComponent` defers each screen's modules until it first opens.
 // `getId` gives each record its own screen, so a link never inherits another record's input.
 const AppNavigator = () => {
   useContentPrefetch();
@@ -43,34 +27,73 @@ const AppNavigator = () => {
         screenLayout={renderScreenLayout}
       >
         <Stack.Screen name={ROUTES.TABS} component={MainTabs} />
-        <Stack.Screen name={ROUTES.PROMOTION} getComponent={() => PromotionScreen} />
-        <Stack.Screen name={ROUTES.CLUB} getComponent={() => ClubScreen} />
-        <Stack.Screen name={ROUTES.PHOTO_SHARE} getComponent={() => PhotoShareScreen} />
+        <Stack.Screen
+          name={ROUTES.PROMOTION}
+          getComponent={() => require('../screens/Home/PromotionScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.CLUB}
+          getComponent={() => require('../screens/Home/ClubScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.PHOTO_SHARE}
+          getComponent={() => require('../screens/Home/PhotoShareScreen.jsx').default}
+        />
         <Stack.Screen
           name={ROUTES.EVENT}
           getId={({ params }) => params.eventId}
-          getComponent={() => EventScreen}
+          getComponent={() => require('../screens/Events/EventScreen.jsx').default}
         />
         <Stack.Screen
           name={ROUTES.BOOKING}
           getId={({ params }) => params.bookingId}
-          getComponent={() => BookingScreen}
+          getComponent={() => require('../screens/Events/BookingScreen.jsx').default}
         />
-        <Stack.Screen name={ROUTES.MY_BOOKINGS} getComponent={() => MyBookingsScreen} />
+        <Stack.Screen
+          name={ROUTES.MY_BOOKINGS}
+          getComponent={() => require('../screens/Events/MyBookingsScreen.jsx').default}
+        />
         <Stack.Screen
           name={ROUTES.MENU}
           getId={({ params }) => params.restaurantId}
-          getComponent={() => MenuScreen}
+          getComponent={() => require('../screens/Dining/MenuScreen.jsx').default}
         />
-        <Stack.Screen name={ROUTES.HOLE_GUIDE} getComponent={() => HoleGuideScreen} />
-        <Stack.Screen name={ROUTES.PRO_TIPS} getComponent={() => ProTipsScreen} />
-        <Stack.Screen name={ROUTES.SEASON_STATS} getComponent={() => SeasonStatsScreen} />
-        <Stack.Screen name={ROUTES.BACKUP} getComponent={() => BackupScreen} />
-        <Stack.Screen name={ROUTES.NEW_ROUND} getComponent={() => NewRoundScreen} />
-        <Stack.Screen name={ROUTES.SCORECARD} getComponent={() => ScorecardScreen} />
-        <Stack.Screen name={ROUTES.ROUND_SUMMARY} getComponent={() => RoundSummaryScreen} />
-        <Stack.Screen name={ROUTES.PROFILE} getComponent={() => ProfileScreen} />
-        <Stack.Screen name={ROUTES.PRIVACY} getComponent={() => PrivacyScreen} />
+        <Stack.Screen
+          name={ROUTES.HOLE_GUIDE}
+          getComponent={() => require('../screens/Course/HoleGuideScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.PRO_TIPS}
+          getComponent={() => require('../screens/Course/ProTipsScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.SEASON_STATS}
+          getComponent={() => require('../screens/Scores/SeasonStatsScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.BACKUP}
+          getComponent={() => require('../screens/Scores/BackupScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.NEW_ROUND}
+          getComponent={() => require('../screens/Scores/NewRoundScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.SCORECARD}
+          getComponent={() => require('../screens/Scores/ScorecardScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.ROUND_SUMMARY}
+          getComponent={() => require('../screens/Scores/RoundSummaryScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.PROFILE}
+          getComponent={() => require('../screens/Profile/ProfileScreen.jsx').default}
+        />
+        <Stack.Screen
+          name={ROUTES.PRIVACY}
+          getComponent={() => require('../screens/Profile/PrivacyScreen.jsx').default}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -3,11 +3,6 @@ import CapsuleTabBar from '../components/CapsuleTabBar.jsx';
 import CrashBoundary from '../components/CrashBoundary.jsx';
 import { ROUTES } from '../constants/routes.constants.js';
 import useNotificationRouting from '../hooks/events/useNotificationRouting.js';
-import CourseScreen from '../screens/Course/CourseScreen.jsx';
-import DiningScreen from '../screens/Dining/DiningScreen.jsx';
-import EventsScreen from '../screens/Events/EventsScreen.jsx';
-import HomeScreen from '../screens/Home/HomeScreen.jsx';
-import ScoresScreen from '../screens/Scores/ScoresScreen.jsx';
 
 const Tab = createBottomTabNavigator();
 
@@ -35,11 +30,26 @@ const MainTabs = () => {
       screenOptions={({ route }) => ({ headerShown: false, ...TAB_OPTIONS[route.name] })}
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
     >
-      <Tab.Screen name={ROUTES.HOME} getComponent={() => HomeScreen} />
-      <Tab.Screen name={ROUTES.EVENTS} getComponent={() => EventsScreen} />
-      <Tab.Screen name={ROUTES.DINING} getComponent={() => DiningScreen} />
-      <Tab.Screen name={ROUTES.COURSE} getComponent={() => CourseScreen} />
-      <Tab.Screen name={ROUTES.SCORES} getComponent={() => ScoresScreen} />
+      <Tab.Screen
+        name={ROUTES.HOME}
+        getComponent={() => require('../screens/Home/HomeScreen.jsx').default}
+      />
+      <Tab.Screen
+        name={ROUTES.EVENTS}
+        getComponent={() => require('../screens/Events/EventsScreen.jsx').default}
+      />
+      <Tab.Screen
+        name={ROUTES.DINING}
+        getComponent={() => require('../screens/Dining/DiningScreen.jsx').default}
+      />
+      <Tab.Screen
+        name={ROUTES.COURSE}
+        getComponent={() => require('../screens/Course/CourseScreen.jsx').default}
+      />
+      <Tab.Screen
+        name={ROUTES.SCORES}
+        getComponent={() => require('../screens/Scores/ScoresScreen.jsx').default}
+      />
     </Tab.Navigator>
   );
 };
