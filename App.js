@@ -3,17 +3,16 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import PropTypes from 'prop-types';
 import { useEffect } from 'react';
-import { PaperProvider } from 'react-native-paper';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import CrashBoundary from './src/components/CrashBoundary.jsx';
 import { CapabilitiesContext } from './src/context/Capabilities.context.js';
 import AppNavigator from './src/navigation/AppNavigator.jsx';
+import DialogProvider from './src/providers/DialogProvider.jsx';
 import GuestProvider from './src/providers/GuestProvider.jsx';
 import QueryProvider from './src/providers/QueryProvider.jsx';
 import RoundsProvider from './src/providers/RoundsProvider.jsx';
 import ToastProvider from './src/providers/ToastProvider.jsx';
 import { fontAssets } from './src/theme/fontAssets.js';
-import { materialTheme } from './src/theme/libraryThemes.js';
 
 SplashScreen.preventAutoHideAsync();
 
@@ -26,7 +25,7 @@ const App = ({ capabilities }) => {
   }, [isReady]);
   if (!isReady) return null;
 
-  // PaperProvider hosts the dialogs, so it sits inside every provider that they use.
+  // DialogProvider sits inside every provider that a dialog uses.
   return (
     <CapabilitiesContext value={capabilities}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
@@ -36,9 +35,9 @@ const App = ({ capabilities }) => {
             <ToastProvider>
               <GuestProvider>
                 <RoundsProvider>
-                  <PaperProvider theme={materialTheme}>
+                  <DialogProvider>
                     <AppNavigator />
-                  </PaperProvider>
+                  </DialogProvider>
                 </RoundsProvider>
               </GuestProvider>
             </ToastProvider>
