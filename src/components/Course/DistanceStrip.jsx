@@ -1,8 +1,6 @@
 import PropTypes from 'prop-types';
 import { View } from 'react-native';
 import { DISTANCE_STATUSES } from '../../constants/distanceStatus.constants.js';
-import { describeDistance, formatDistance } from '../../helpers/distanceText.helper.js';
-import { UNIT_SYMBOLS } from '../../helpers/length.helper.js';
 import useGreenDistances from '../../hooks/course/useGreenDistances.js';
 import useHole from '../../hooks/course/useHole.js';
 import useLayoutSize from '../../hooks/useLayoutSize.js';
@@ -11,13 +9,7 @@ import { MAX_TEXT_SCALE, styles } from '../../styles/course/distanceStrip.styles
 import { layoutStyles } from '../../styles/layout.styles.js';
 import AppText from '../AppText.jsx';
 import StripButton from './StripButton.jsx';
-
-const GREEN_TARGETS = [
-  { key: 'front', label: 'Front', variant: 'figure', compactVariant: 'figureSmall' },
-  { key: 'centre', label: 'Centre', variant: 'figureLarge', compactVariant: 'figure' },
-  { key: 'back', label: 'Back', variant: 'figure', compactVariant: 'figureSmall' },
-];
-const PIN_TARGET = { key: 'pin', label: 'Pin', variant: 'figure', compactVariant: 'figureSmall' };
+import StripFigure from './StripFigure.jsx';
 
 /** Live distances on an accent background. Its height is the same in every location state. */
 const DistanceStrip = ({ holeNumber, isCompact = false, onOpenGuide }) => {
@@ -26,47 +18,23 @@ const DistanceStrip = ({ holeNumber, isCompact = false, onOpenGuide }) => {
   const { distanceUnit } = usePreferences();
   const { isNarrow } = useLayoutSize();
   const notice = DISTANCE_STATUSES[query.isLoading ? 'searching' : status];
-  const hasPin = Number.isFinite(yards?.pin);
-  const targets = hasPin ? [...GREEN_TARGETS, PIN_TARGET] : GREEN_TARGETS;
   const hasSmallFigures = isCompact || isNarrow || !yards;
+  const edgeProps = { unit: distanceUnit, variant: hasSmallFigures ? 'figureSmall' : 'figure' };
 
   return (
     <View style={[styles.strip, isCompact && styles.compact]}>
       <View style={layoutStyles.fill}>
         <View style={styles.figures}>
-          {targets.map(({ key, label, variant, compactVariant }) => (
-            <View
-              key={key}
-              accessible
-              role="group"
-              aria-label={describeDistance(label, yards?.[key], distanceUnit)}
-              style={styles.target}
-            >
-              <View style={styles.figure}>
-                <AppText
-                  variant={hasSmallFigures ? compactVariant : variant}
-                  color="onAccent"
-                  maxFontSizeMultiplier={1}
-                >
-                  {formatDistance(yards?.[key], distanceUnit)}
-                  {yards && key === 'centre' && (
-                    <AppText color="onAccentSoft" maxFontSizeMultiplier={1} style={styles.unit}>
-                      {` ${UNIT_SYMBOLS[distanceUnit]}`}
-                    </AppText>
-                  )}
-                </AppText>
-              </View>
-              {yards && (
-                <AppText
-                  variant="label"
-                  color="onAccentSoft"
-                  maxFontSizeMultiplier={MAX_TEXT_SCALE}
-                >
-                  {label}
-                </AppText>
-              )}
-            </View>
-          ))}
+          <StripFigure label="Front" yards={yards?.front} {...edgeProps} />
+          <StripFigure
+            hasUnitSymbol
+            label="Centre"
+            yards={yards?.centre}
+            pinYards={yards?.pin}
+            unit={distanceUnit}
+            variant={hasSmallFigures ? 'figure' : 'figureLarge'}
+          />
+          <StripFigure label="Back" yards={yards?.back} {...edgeProps} />
         </View>
         {notice && (
           <AppText

@@ -3,6 +3,7 @@ import { holePropType } from '../../constants/coursePropTypes.constants.js';
 import { stylePropType } from '../../constants/propTypes.constants.js';
 import { formatHoleTitle } from '../../helpers/holeText.helper.js';
 import useFlyover from '../../hooks/course/useFlyover.js';
+import useAnnouncement from '../../hooks/useAnnouncement.js';
 import { styles } from '../../styles/course/flyover.styles.js';
 import AppText from '../AppText.jsx';
 import Card from '../Card.jsx';
@@ -10,15 +11,18 @@ import ClubImage from '../ClubImage.jsx';
 import Icon from '../Icon.jsx';
 import VideoModal from './VideoModal.jsx';
 
+const FAILURE_MESSAGE = 'Video unavailable';
+
 /** A poster that plays the hole's video full screen. The video is not requested until then. */
 const Flyover = ({ hole, style }) => {
   const { status, video, uri, playVideo, stopVideo, markFailed } = useFlyover(hole.flyoverUrl);
   const hasFailed = status === 'failed';
+  useAnnouncement(hasFailed ? FAILURE_MESSAGE : null);
   return (
     <>
       <Card
         padding="none"
-        aria-label={hasFailed ? 'Video unavailable. Try again' : 'Play flyover'}
+        aria-label={hasFailed ? `${FAILURE_MESSAGE}. Try again` : 'Play flyover'}
         onPress={playVideo}
         style={style}
       >
@@ -34,7 +38,7 @@ const Flyover = ({ hole, style }) => {
           aria-live="polite"
           style={styles.caption}
         >
-          {hasFailed ? 'Video unavailable' : 'Flyover'}
+          {hasFailed ? FAILURE_MESSAGE : 'Flyover'}
         </AppText>
       </Card>
       {status === 'playing' && (

@@ -37,6 +37,11 @@ const YardageBook = ({ hole, teeName, unit, children }) => {
       </View>
       {children}
       <HazardList yardages={book.yardages} unit={unit} />
+      {book.yardages.hazards.length > 0 && (
+        <Footnote>
+          Hazards are measured to their dot on the map, which may not be the near edge.
+        </Footnote>
+      )}
       {book.pin && (
         <Footnote icon="flag-variant-outline">
           {`Today's pin is ${formatLength(book.pinDepthYards, unit)} from the front of the green.`}

@@ -19,6 +19,12 @@ export const styles = StyleSheet.create({
   figure: { flexGrow: 1, justifyContent: 'center' },
   // A nested line height would replace the figure's on Android and crop it.
   unit: { ...typography.captionStrong, lineHeight: undefined },
+  pin: {
+    overflow: 'hidden',
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.badge,
+    backgroundColor: colors.card,
+  },
   button: {
     minWidth: 56,
     height: 52,

@@ -31,7 +31,7 @@ test("the scorecard's strip shows the distance to today's pin", async () => {
 
   await moveTo(152);
 
-  expect(screen.getByLabelText('Pin 167 yd')).toBeVisible();
+  expect(screen.getByLabelText('Centre 152 yd · Pin 167 yd')).toHaveTextContent('152 ydPin 167');
 });
 
 test('one GPS watch runs while the guide covers the scorecard', async () => {
