@@ -7,13 +7,11 @@ const IS_OBSOLETE = `
   ))`;
 
 // A guest's mails about one event leave in order, so a confirmation never follows its cancellation.
+// Unlike EXISTS, the aggregate leaves the planner only the recipient index, whatever its statistics.
 const HAS_UNSENT_PREDECESSOR = `
-  EXISTS (
-    SELECT FROM outbox earlier
-    WHERE earlier.recipient = outbox.recipient AND earlier.event_id = outbox.event_id
-      AND earlier.priority = outbox.priority AND earlier.id < outbox.id
-      AND earlier.next_attempt_at IS NOT NULL
-  )`;
+  SELECT bool_or(other.id < outbox.id AND other.event_id = outbox.event_id
+                 AND other.priority = outbox.priority AND other.next_attempt_at IS NOT NULL)
+  FROM outbox other WHERE other.recipient = outbox.recipient`;
 
 // These describe a live booking, so they are wrong once its status or party size has changed.
 const LIVE_BOOKING_MAIL_KINDS = [
@@ -28,7 +26,7 @@ const LIVE_BOOKING_MAIL_KINDS = [
 export async function claimDueMail(db, { limit, leaseSeconds }) {
   const { rows } = await db.query(
     `WITH due AS MATERIALIZED (
-       SELECT id FROM outbox WHERE next_attempt_at <= now() AND NOT ${HAS_UNSENT_PREDECESSOR}
+       SELECT id FROM outbox WHERE next_attempt_at <= now() AND NOT (${HAS_UNSENT_PREDECESSOR})
        ORDER BY priority, next_attempt_at LIMIT $1
        FOR UPDATE SKIP LOCKED
      )
