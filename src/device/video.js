@@ -1,8 +1,6 @@
-import VideoPlayer from './VideoPlayer.jsx';
-
-// A getter, so that Metro's inline requires load expo-video when a video is first played.
+// Required on first use, because Metro would load a default import, and expo-video, at launch.
 export const video = {
   get Player() {
-    return VideoPlayer;
+    return require('./VideoPlayer.jsx').default;
   },
 };
