@@ -52,6 +52,7 @@ const OTHER_REFUSAL = {
 export const ATTEMPT_NOTICES = {
   unconfirmed: {
     tone: 'sand',
+    isAnnounced: true,
     icon: 'help-circle-outline',
     title: 'Your booking is unconfirmed',
     message: "We're still checking with the club, and will update My Bookings.",

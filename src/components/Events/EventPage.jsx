@@ -4,11 +4,11 @@ import { cachedQueryPropType } from '../../constants/propTypes.constants.js';
 import { ROUTES } from '../../constants/routes.constants.js';
 import useBookingForm from '../../hooks/events/useBookingForm.js';
 import useNow from '../../hooks/useNow.js';
-import AppText from '../AppText.jsx';
 import DetailRow from '../DetailRow.jsx';
 import DiscardGuard from '../DiscardGuard.jsx';
 import FreshnessNotice from '../FreshnessNotice.jsx';
 import HeroPage from '../HeroPage.jsx';
+import PageTitle from '../PageTitle.jsx';
 import Paragraphs from '../Paragraphs.jsx';
 import SignInDialog from '../Profile/SignInDialog.jsx';
 import RowCard from '../RowCard.jsx';
@@ -18,9 +18,6 @@ import BookingBar from './BookingBar.jsx';
 import BookingFacts from './BookingFacts.jsx';
 import BookingForm from './BookingForm.jsx';
 import EventFacts from './EventFacts.jsx';
-
-// Keeps a long word of the title on one line on a 320-point phone.
-const MAX_TITLE_SCALE = 1.2;
 
 /** An event with the guest's live `booking`, or else with the form that makes one. */
 const EventPage = ({ query, event, booking }) => {
@@ -38,9 +35,7 @@ const EventPage = ({ query, event, booking }) => {
       query={query}
       footer={<BookingBar event={event} booking={booking} form={form} now={now} />}
     >
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={MAX_TITLE_SCALE}>
-        {event.title}
-      </AppText>
+      <PageTitle title={event.title} />
       <FreshnessNotice query={query} />
       <Paragraphs text={event.description} />
       <EventFacts event={event} now={now} />
