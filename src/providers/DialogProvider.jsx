@@ -1,6 +1,6 @@
 import PropTypes from 'prop-types';
 import { useCallback, useState } from 'react';
-import { Platform, View } from 'react-native';
+import { Keyboard, Platform, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { DialogContext } from '../context/Dialog.context.js';
 import { layoutStyles } from '../styles/layout.styles.js';
@@ -10,6 +10,8 @@ import { materialTheme } from '../theme/libraryThemes.js';
 const DialogProvider = ({ children }) => {
   const [openCount, setOpenCount] = useState(0);
   const registerDialog = useCallback(() => {
+    // A KeyboardAvoidingView that mounts under an open keyboard gets no event and stays covered.
+    Keyboard.dismiss();
     setOpenCount((count) => count + 1);
     return () => setOpenCount((count) => count - 1);
   }, []);

@@ -86,6 +86,19 @@ test('a swipe deletes the oldest round of a long season after a confirmation', a
   assert.equal(await getRow(phone, 99).count(), 0);
 });
 
+test('a toast does not block taps on what lies under it', async () => {
+  const phone = await openScores(buildDailyRounds([80]));
+  await phone.getButton('Edit').click();
+  await phone.getButton('Delete the round of 1 January').click();
+  await phone.getButton('Delete round').click();
+
+  const pointerEvents = await phone
+    .getText('Round deleted')
+    .evaluate((element) => getComputedStyle(element).pointerEvents);
+
+  assert.equal(pointerEvents, 'none');
+});
+
 test("the chart library's line is centred on the markers", async () => {
   const { page } = await openScores(buildDailyRounds([93, 84, 88]));
   const strokedPaths = page.getByRole('img', { name: /^Chart/ }).locator('path[stroke][d^=M]');
