@@ -10,10 +10,11 @@ const matchesHoles = (tee, holes) =>
 /**
  * The cards played at this club; a restored backup can hold rounds from another. A round qualifies
  * by `clubName`, or by the pars and stroke indexes of `holes`, since the club may change either.
- * Until the club's content has loaded, the latest card's club is assumed.
+ * Without a `clubName` (not loaded or not published), the latest card's club is assumed.
  */
-export function filterHomeCards(cards, { clubName = cards.at(-1)?.round.clubName, holes = [] }) {
+export function filterHomeCards(cards, { clubName, holes = [] }) {
+  const homeName = clubName || cards.at(-1)?.round.clubName;
   return cards.filter(
-    ({ round }) => round.clubName === clubName || matchesHoles(round.tees[0], holes),
+    ({ round }) => round.clubName === homeName || matchesHoles(round.tees[0], holes),
   );
 }

@@ -14,6 +14,7 @@ test.each([
   ['has been renamed', { clubName: 'Royal Test Links', holes }],
   ['has new stroke indexes', { clubName: club.name, holes: reindexedHoles }],
   ['has not loaded', {}],
+  ['has published nothing', { clubName: '', holes: [] }],
 ])("filterHomeCards keeps only this club's round when the club %s", (_state, course) => {
   expect(filterHomeCards([awayCard, homeCard], course)).toEqual([homeCard]);
 });
