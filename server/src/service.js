@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import { createApp } from './app.js';
 import { deleteExpiredSignInData } from './auth/auth.queries.js';
 import { startBackgroundLoop } from './backgroundLoop.js';
@@ -8,6 +7,7 @@ import { ChangeListener } from './db/changeListener.js';
 import { createDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { closeServer } from './http/closeServer.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { createMailer } from './mail/mailer.js';
 import { startMailWorker } from './mail/mailWorker.js';
 import { startMediaCleanup } from './media/mediaCleanup.js';
@@ -66,7 +66,7 @@ export async function startService({ settings, logger, clock = systemClock }) {
   const dependencies = { db, changeListener, mailer, clock, settings, logger };
 
   // Nothing has connected yet, so a failure to listen leaves nothing open.
-  const server = createServer(HTTP_OPTIONS, createApp(dependencies));
+  const server = createHttpServer(createApp(dependencies), HTTP_OPTIONS);
   await startListening(server, settings);
   await changeListener.connect();
   const loops = startBackgroundLoops(dependencies);

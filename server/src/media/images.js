@@ -2,7 +2,6 @@ import { existsSync } from 'node:fs';
 import { readFile, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { fileTypeFromFile } from 'file-type';
-import sharp from 'sharp';
 import { LIMITS } from '../../../common/limits.js';
 import {
   assertFileSize,
@@ -23,11 +22,17 @@ export const IMAGE_MIME_TYPES = [
 const MAX_STORED_EDGE_PIXELS = 2400;
 const WEBP_OPTIONS = { quality: 86, effort: 2 };
 
-// Each file is read once, so the libvips cache would only hold memory.
-sharp.cache(false);
+/** libvips takes 20 MB, and a process that serves stored renditions never needs it. */
+async function loadSharp() {
+  const { default: sharp } = await import('sharp');
+  // Each file is read once, so the libvips cache would only hold memory.
+  sharp.cache(false);
+  return sharp;
+}
 
 /** sharp drops all metadata, including the GPS position, unless asked to keep it. */
 async function encodeImage(sourcePath) {
+  const sharp = await loadSharp();
   const { width, height, format, exif, xmp } = await sharp(sourcePath, {
     limitInputPixels: false,
   }).metadata();
@@ -72,13 +77,15 @@ export const getRenditionPath = (fileName, width) => join('renditions', `${width
 export function createRenditionCache(mediaDirectory) {
   const pendingByPath = new Map();
 
-  const renderImage = (fileName, width, outputPath) =>
-    writeAtomically(outputPath, (temporaryPath) =>
+  async function renderImage(fileName, width, outputPath) {
+    const sharp = await loadSharp();
+    await writeAtomically(outputPath, (temporaryPath) =>
       sharp(join(mediaDirectory, fileName))
         .resize({ width, withoutEnlargement: true })
         .webp(WEBP_OPTIONS)
         .toFile(temporaryPath),
     );
+  }
 
   return async function getRendition(fileName, width) {
     const relativePath = getRenditionPath(fileName, width);
