@@ -6,6 +6,6 @@ export default function createDevConfig({ projectRoot }) {
   const { expo } = JSON.parse(readFileSync(join(projectRoot, '../app.json'), 'utf8'));
   const { name, slug, scheme, version, orientation, userInterfaceStyle } = expo;
   const platforms = ['ios', 'android', 'web'];
-  const web = { favicon: '../assets/icon.png' };
+  const web = { favicon: join(projectRoot, '../assets/icon.png') };
   return { name, slug, scheme, version, orientation, userInterfaceStyle, platforms, web };
 }

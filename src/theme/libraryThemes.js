@@ -1,5 +1,6 @@
-import { DefaultTheme } from '@react-navigation/native';
-import { configureFonts, MD3LightTheme } from 'react-native-paper';
+import { DefaultTheme as NavigationLightTheme } from '@react-navigation/native';
+// Paper's Babel plug-in cannot map the name MD3LightTheme and would import the whole library.
+import { configureFonts, DefaultTheme as MD3LightTheme } from 'react-native-paper';
 import { colors } from './colors.js';
 import { fonts } from './typography.js';
 
@@ -35,9 +36,9 @@ export const materialTheme = {
 };
 
 export const navigatorTheme = {
-  ...DefaultTheme,
+  ...NavigationLightTheme,
   colors: {
-    ...DefaultTheme.colors,
+    ...NavigationLightTheme.colors,
     primary: colors.accent,
     background: colors.background,
     card: colors.background,
