@@ -22,6 +22,10 @@ const LOG_SERIALIZERS = {
 
 const HELMET_OPTIONS = {
   crossOriginResourcePolicy: { policy: 'cross-origin' },
+  // These concern only Internet Explorer, Flash and a filter that browsers have removed.
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
   // The only page outside the console is the unsubscribe form, which has inline styles.
   contentSecurityPolicy: {
     useDefaults: false,

@@ -1,5 +1,5 @@
 import PropTypes from 'prop-types';
-import { lazy, Suspense, useMemo } from 'react';
+import { useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Line, Path, Rect } from 'react-native-svg';
 import { seasonCardPropType } from '../../constants/season.constants.js';
@@ -16,8 +16,7 @@ import { formatCount } from '../../helpers/text.helper.js';
 import { styles } from '../../styles/season/seasonChart.styles.js';
 import { colors, spacing } from '../../theme/index.js';
 import ChartLabels from './ChartLabels.jsx';
-
-const GrossLine = lazy(() => import('./GrossLine.jsx'));
+import GrossLine from './GrossLine.jsx';
 
 const SeasonChart = ({ cards, width, selectedIndex, onSelect }) => {
   const layout = useMemo(() => layOutChart(cards, width), [cards, width]);
@@ -51,7 +50,7 @@ const SeasonChart = ({ cards, width, selectedIndex, onSelect }) => {
         ))}
         <Path d={buildBarPath(pointsSeries.points, barWidth)} fill={colors.sandStrong} />
       </Svg>
-      <Suspense>{grossSeries.points.length > 1 && <GrossLine layout={layout} />}</Suspense>
+      {grossSeries.points.length > 1 && <GrossLine layout={layout} />}
       {/* Wider than the plot, so that the last marker is not clipped. */}
       <Svg width={width + spacing.sm} height={CHART_HEIGHT} style={styles.layer}>
         <Path

@@ -10,7 +10,7 @@ import SeasonHeader from './SeasonHeader.jsx';
 import SwipeableRoundRow from './SwipeableRoundRow.jsx';
 
 // Below FlatList's defaults, because a swipeable row is costly to mount.
-const VIRTUALISATION_PROPS = { initialNumToRender: 8, windowSize: 5 };
+const VIRTUALISATION_PROPS = { initialNumToRender: 4, windowSize: 5 };
 
 const SeasonList = () => {
   const season = useSeason();

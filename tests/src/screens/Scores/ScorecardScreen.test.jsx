@@ -179,7 +179,7 @@ test('a skeleton is shown while the round is read', async () => {
   const storage = createStorageStandIn();
   jest.spyOn(storage, 'getAllKeys').mockReturnValue(new Promise(() => {}));
   await launchWithRounds('rounds/round-1', [], { storage });
-  expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
+  expect(await screen.findByRole('progressbar', { name: 'Loading' })).toBeOnTheScreen();
 });
 
 test('an unknown round id says so', async () => {
