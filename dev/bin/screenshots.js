@@ -40,7 +40,8 @@ try {
   }
 
   const { page } = await openConsole(environment, TEST_LOGINS.staff);
-  await page.goto('/console/events/whisky-tasting');
+  await page.goto('/console/events/whisky-tasting/bookings');
+  await page.getByRole('heading', { name: 'Door list' }).waitFor();
   await saveImage(sharp(await page.screenshot()), 'console');
 } finally {
   await environment.stop();

@@ -3,10 +3,10 @@ import { countScoreTypes, SCORE_TYPES, scoreStoredRound } from '../../golf/index
 import FigureStrip from './FigureStrip.jsx';
 
 const LABELS = {
-  birdie: 'Birdies',
-  par: 'Pars',
-  bogey: 'Bogeys',
-  double: 'Doubles+',
+  birdie: { singular: 'Birdie', plural: 'Birdies' },
+  par: { singular: 'Par', plural: 'Pars' },
+  bogey: { singular: 'Bogey', plural: 'Bogeys' },
+  double: { singular: 'Double+', plural: 'Doubles+' },
 };
 
 const OwnerScoreCounts = ({ round }) => {
@@ -16,7 +16,7 @@ const OwnerScoreCounts = ({ round }) => {
   const items = SCORE_TYPES.map((type) => ({
     key: type,
     figure: String(counts[type]),
-    captions: [LABELS[type]],
+    captions: [counts[type] === 1 ? LABELS[type].singular : LABELS[type].plural],
   }));
   return <FigureStrip title="Your card" items={items} />;
 };
