@@ -12,7 +12,10 @@ const summariseMessage = ({ subject, recipients, date, text, attachments }, inde
   recipients: recipients.join(', '),
   time: date.toLocaleTimeString('en-GB'),
   code: /\bcode\b/i.test(subject) ? text.match(/\b\d{6}\b/)?.[0] : null,
-  attachmentNames: attachments.map(({ filename }) => filename),
+  // A calendar entry also arrives as an inline text/calendar part, which has no filename.
+  files: attachments
+    .map(({ filename }, attachmentIndex) => ({ filename, attachmentIndex }))
+    .filter(({ filename }) => filename),
 });
 
 /** Serves a page that lists `messages`, newest first, with each sign-in code in large type. */
