@@ -25,7 +25,7 @@ const HTTP_OPTIONS = {
   keepAliveTimeout: 75_000,
 };
 
-export const systemClock = { now: () => new Date() };
+const systemClock = { now: () => new Date() };
 
 async function startListening(server, { host, port }) {
   try {

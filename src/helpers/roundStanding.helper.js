@@ -14,7 +14,7 @@ export const hasAnyScore = (round) =>
   scoreStoredRound(round).players.some((card) => card.holesPlayed > 0);
 
 /** "Ann wins", "Ann & Ben win". */
-export const describeWinningSide = (round, side) =>
+const describeWinningSide = (round, side) =>
   `${formatSideName(round, side)} ${round.players.length > 2 ? 'win' : 'wins'}`;
 
 function describeMatchWin(round, { winner, concededBy, hasPendingHole, text }) {

@@ -1,6 +1,6 @@
 import { interpolatePoint, measureDistance, normaliseWinding } from '../golf/course/plane.js';
 
-export const formatPoint = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+const formatPoint = ({ x, y }) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 /** Path data from `radius` before `corner` to `radius` after it, never past an edge's midpoint. */
 function formatCorner(previous, corner, next, radius) {

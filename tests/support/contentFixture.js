@@ -4,7 +4,7 @@ import { publishContent } from './publishContent.js';
 import { startTestService } from './testService.js';
 
 /** 13:00 at a club in London. */
-export const SUMMER_NOON = new Date('2027-07-10T12:00:00Z');
+const SUMMER_NOON = new Date('2027-07-10T12:00:00Z');
 
 /** Returns the published content, events included, to that of a new database. */
 async function resetContent({ db, changeListener }) {

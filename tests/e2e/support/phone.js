@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { emulateFontScale } from './fontScale.js';
 import { startNetworkProxy } from './networkProxy.js';
 
-export const PHONE_SIZES = {
+const PHONE_SIZES = {
   small: { width: 320, height: 568, insets: { top: 20, bottom: 0 } },
   standard: { width: 390, height: 844, insets: { top: 47, bottom: 34 } },
   large: { width: 430, height: 932, insets: { top: 59, bottom: 34 } },

@@ -25,7 +25,7 @@ function simplifyPath(path, tolerance) {
 }
 
 /** Returns a shape's outer ring or its line, cut to `bounds` and simplified, as a list of paths. */
-export function traceShape({ kind, isArea, paths: [path] }, bounds) {
+function traceShape({ kind, isArea, paths: [path] }, bounds) {
   const clipped = bboxClip(isArea ? polygon([path]) : lineString(path), bounds);
   const paths = isArea
     ? clipped.geometry.coordinates

@@ -20,7 +20,7 @@ const LABELLED_RATING = /\b((course )?rating|slope|cr|sr|sss)\W{0,3}\d{2,3}([.,]
 const UNLABELLED_RATING = /\b\d\d[.,]\d(\W{1,3}\d{2,3})?\b/g;
 
 const DEFAULT_TEE_NAME = 'main';
-export const UNITS = Object.keys(UNIT_WORDS);
+const UNITS = Object.keys(UNIT_WORDS);
 
 const ROLES_BY_NAME = new Map([
   ['hole', { field: 'number' }],
