@@ -20,7 +20,7 @@ async function restoreText({ files }, text) {
   await pressControl('Choose backup file');
 }
 
-beforeEach(() => jest.setSystemTime(new Date(2027, 9, 1)));
+beforeEach(() => jest.setSystemTime(new Date('2027-10-01T12:00:00Z')));
 
 describe('sharing', () => {
   test('a backup holds every season and the round in progress', async () => {

@@ -25,7 +25,7 @@ async function requestDeletion(date) {
   await pressControl(`Delete the round of ${date}`);
 }
 
-beforeEach(() => jest.setSystemTime(new Date(2027, 9, 1)));
+beforeEach(() => jest.setSystemTime(new Date('2027-10-01T12:00:00Z')));
 
 describe('figures', () => {
   test('80, 90, a no return and a nine are 4 rounds that average 85.0 from 2', async () => {

@@ -54,7 +54,7 @@ test('after one round, says what each missing figure needs', async () => {
 });
 
 test('a link with a malformed year opens the current season', async () => {
-  jest.setSystemTime(new Date(2027, 9, 1));
+  jest.setSystemTime(new Date('2027-10-01T12:00:00Z'));
 
   await launchWithRounds('seasons/latest');
 
