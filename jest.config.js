@@ -33,5 +33,7 @@ export default {
     defineProject('ios', '<rootDir>/tests/src'),
     defineProject('android', '<rootDir>/tests/src/entry'),
   ],
+  // A worker with a large heap takes longer to exit than the 500 ms that Jest allows it.
+  workerIdleMemoryLimit: '600MB',
   testTimeout: 120_000,
 };
