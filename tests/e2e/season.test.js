@@ -26,6 +26,8 @@ const getRow = ({ page }, net) => page.getByRole('button', { name: `Net ${net}` 
 
 async function swipeLeft({ devTools }, row) {
   await row.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  // A trial tap waits until the row has stopped moving and accepts touches.
+  await row.tap({ trial: true });
   const box = await row.boundingBox();
   const dispatchTouch = (type, touchPoints) =>
     devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
@@ -72,9 +74,11 @@ for (const [timezoneId, expectedYear] of [
 
 test('a swipe deletes the oldest round of a long season after a confirmation', async () => {
   const phone = await openScores(buildDailyRounds([99, ...Array(24).fill(80)]));
-  await phone.getText('25 rounds').hover();
+  await phone.getText('25 rounds').waitFor();
   await waitUntil(async () => {
-    await phone.page.mouse.wheel(0, 1000);
+    await getRow(phone, 80)
+      .last()
+      .evaluate((row) => row.scrollIntoView());
     return getRow(phone, 99).isVisible();
   });
 
